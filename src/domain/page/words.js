@@ -1,0 +1,1 @@
+export const splitWords = text => text.toLowerCase().match(/\p{L}+/gu) ?? [];
