@@ -2,8 +2,8 @@
 export const BLANK = '_____';
 
 export const CHOICE_COUNT = 4;
-export const QUESTION_COUNT = 2;
+export const DISTRACTOR_COUNT = CHOICE_COUNT - 1;
 
 export const MIN_CHARACTER_COUNT = 400;
-// A dense two-page spread has about 10,000 characters.
-export const MAX_CHARACTER_COUNT = 30000;
+// A dense two-page spread has about 9,000 characters.
+export const MAX_CHARACTER_COUNT = 20000;

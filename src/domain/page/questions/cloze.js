@@ -1,0 +1,97 @@
+import {sortBy, sumBy} from '../collections';
+import {BLANK, DISTRACTOR_COUNT} from '../constants';
+import {getStem, splitWords} from '../words';
+import {arrangeChoices} from './choices';
+import {getDistractorCost, selectDistractors} from './distractors';
+import {balanceQuotes} from './quotes';
+import {MAX_SENTENCE_WORD_COUNT} from './sentences';
+
+const MIN_SENTENCE_WORD_COUNT = 8;
+const MAX_PREFERRED_WORD_COUNT = 32;
+// Bounds the search, which compares each answer with every noun.
+const MAX_ANSWER_COUNT = 30;
+
+const COSTS = {
+  abstractAnswer: 5,
+  revealingContext: 3,
+  longSentence: 2,
+  partialSentence: 2,
+  uncertainStart: 3,
+  interrogativeSentence: 1.5,
+  maxRandom: 1,
+};
+
+const canBeAnswer = ({sentence, blankForm}) =>
+  blankForm !== null &&
+  sentence.isComplete &&
+  !sentence.hasError &&
+  sentence.words.length >= MIN_SENTENCE_WORD_COUNT &&
+  sentence.wordCount >= MIN_SENTENCE_WORD_COUNT &&
+  sentence.wordCount <= MAX_SENTENCE_WORD_COUNT;
+
+/** Low for an answer that a reader remembers and its sentence does not imply. */
+const getAnswerCost = ({sentence, category, contextHintCount}) =>
+  COSTS.abstractAnswer * (category === 'abstract') +
+  COSTS.revealingContext * contextHintCount +
+  COSTS.longSentence * (sentence.wordCount > MAX_PREFERRED_WORD_COUNT) +
+  COSTS.partialSentence *
+    (sentence.hasPreviousClause + sentence.hasNextClause) +
+  COSTS.uncertainStart * sentence.followsGap +
+  COSTS.interrogativeSentence * sentence.text.includes('?');
+
+const createCandidate = (answer, {nouns, language}) => {
+  const sentenceStems = splitWords(answer.sentence.text).map(getStem);
+  if (sentenceStems.filter(stem => stem === answer.stem).length > 1) {
+    return null;
+  }
+  const distractors = selectDistractors(
+    answer,
+    nouns.filter(noun => !sentenceStems.includes(noun.stem)),
+    language,
+  );
+  if (distractors.length < DISTRACTOR_COUNT) {
+    return null;
+  }
+  const cost =
+    getAnswerCost(answer) +
+    sumBy(distractors, noun => getDistractorCost(noun, answer));
+  return {answer, distractors, cost};
+};
+
+const formatSentence = ({sentence, token}) => {
+  const {text, hasPreviousClause} = sentence;
+  const before = text.slice(0, token.offset);
+  const after = text
+    .slice(token.offset + token.text.length)
+    .replace(/ ?[;:]$/, '…');
+  return balanceQuotes(
+    `${hasPreviousClause ? '…' : ''}${before}${BLANK}${after}`,
+  );
+};
+
+/** Returns the cloze question of lowest cost, or null if `page` has none. */
+export const createCloze = (page, getRandomNumber) => {
+  if (page.errorShare > page.language.maxErrorShare) {
+    return null;
+  }
+  const candidates = sortBy(page.answers.filter(canBeAnswer), getAnswerCost)
+    .slice(0, MAX_ANSWER_COUNT)
+    .map(answer => createCandidate(answer, page))
+    .filter(candidate => candidate !== null);
+  if (candidates.length === 0) {
+    return null;
+  }
+  const [{answer, distractors}] = sortBy(
+    candidates,
+    ({cost}) => cost + COSTS.maxRandom * getRandomNumber(),
+  );
+  return {
+    kind: 'cloze',
+    sentence: formatSentence(answer),
+    ...arrangeChoices(
+      answer.token.text,
+      distractors.map(noun => noun.token.text),
+      getRandomNumber,
+    ),
+  };
+};

@@ -1,0 +1,51 @@
+import {getShare, sumBy} from '../collections';
+import {detectLanguage} from '../languages/detectLanguage';
+import {countOccurrences, getStem, isCapitalized, splitWords} from '../words';
+import {hasRecognitionError} from './recognitionErrors';
+import {MAX_SENTENCE_WORD_COUNT, splitSentences} from './sentences';
+
+const MIN_DISTINCT_WORD_COUNT = 30;
+const MIN_PROSE_SHARE = 0.25;
+const MIN_LOWERCASE_WORD_SHARE = 0.5;
+const MAX_NUMBER_SHARE = 0.15;
+const CHOICE_PATTERN = /^\p{L}\p{Ll}{4,}$/u;
+
+const getWordShare = (sentences, predicate) =>
+  sumBy(sentences.filter(predicate), sentence => sentence.wordCount) /
+  sumBy(sentences, sentence => sentence.wordCount);
+
+const isProse = ({isComplete, wordCount, tokens, words}) =>
+  (isComplete || wordCount > MAX_SENTENCE_WORD_COUNT / 2) &&
+  getShare(words, word => !isCapitalized(word.text)) >=
+    MIN_LOWERCASE_WORD_SHARE &&
+  getShare(tokens, token => /\d/.test(token.text)) <= MAX_NUMBER_SHARE;
+
+/**
+ * Returns `{language, wordCounts, nouns, errorShare}`, or null if `pageText`
+ * is not prose. `errorShare` is the share of words in misread sentences.
+ */
+export const parsePage = pageText => {
+  const wordCounts = countOccurrences(splitWords(pageText));
+  const uncheckedSentences = splitSentences(pageText);
+  if (
+    wordCounts.size < MIN_DISTINCT_WORD_COUNT ||
+    getWordShare(uncheckedSentences, isProse) < MIN_PROSE_SHARE
+  ) {
+    return null;
+  }
+  const language = detectLanguage(wordCounts);
+  const sentences = uncheckedSentences.map(sentence => ({
+    ...sentence,
+    hasError: hasRecognitionError(sentence, language),
+  }));
+  const nouns = language
+    .findNouns(sentences)
+    .filter(({token}) => CHOICE_PATTERN.test(token.text))
+    .map(noun => ({
+      ...noun,
+      stem: getStem(noun.token.text),
+      occurrenceCount: wordCounts.get(noun.token.normalized),
+    }));
+  const errorShare = getWordShare(sentences, sentence => sentence.hasError);
+  return {language, wordCounts, nouns, errorShare};
+};
