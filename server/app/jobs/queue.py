@@ -1,0 +1,54 @@
+import json
+from enum import StrEnum, auto
+from typing import Any
+
+from arq import ArqRedis
+from redis import RedisError
+from redis.asyncio import ConnectionPool
+
+from app.config import ProductionSettings
+from app.errors import UpstreamError
+
+REDIS_TIMEOUT_SECONDS = 2
+
+
+class JobName(StrEnum):
+    SEND_EMAIL_CODE = auto()
+    REVOKE_APPLE_TOKEN = auto()
+    RECHECK_PLAY_PURCHASE = auto()
+
+
+def serialize_job(job: dict[str, Any]) -> bytes:
+    # arq puts an exception object in the result of a failed job.
+    return json.dumps(job, default=repr).encode()
+
+
+def create_redis_client(settings: ProductionSettings) -> ArqRedis:
+    """Create a client that connects on first use, so that the API starts during an outage."""
+    connection_pool = ConnectionPool.from_url(
+        settings.redis_url,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+    return ArqRedis(
+        connection_pool,
+        job_serializer=serialize_job,
+        job_deserializer=json.loads,
+        default_queue_name=settings.job_queue_name,
+    )
+
+
+class RedisJobQueue:
+    def __init__(self, redis: ArqRedis) -> None:
+        self._redis = redis
+
+    async def enqueue_job(self, name: JobName, row_id: str) -> None:
+        """Queue the job unless it is already queued.
+
+        arq stores and logs arguments, so a job gets only a row ID and reads the rest itself.
+        """
+        job_id = f"{self._redis.default_queue_name}:{name}:{row_id}"
+        try:
+            await self._redis.enqueue_job(name, row_id, _job_id=job_id)
+        except RedisError as error:
+            raise UpstreamError(f"Queueing {name} in Redis failed: {error}") from error
