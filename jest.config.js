@@ -16,6 +16,7 @@ module.exports = {
   testEnvironment: '<rootDir>/__tests__/support/testEnvironment.js',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/__tests__'],
   testMatch: ['**/*.test.js'],
+  moduleNameMapper: {'\\.svg$': '<rootDir>/__tests__/support/SvgMock.js'},
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpLibraries.js'],
   transformIgnorePatterns: [

@@ -1,0 +1,2 @@
+// Stands in for imported .svg files, which Metro compiles to components.
+export {default} from 'react-native-svg';

@@ -1,0 +1,6 @@
+import createThemedStyles from 'theme/createThemedStyles';
+
+export default createThemedStyles(({spacing}) => ({
+  error: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs},
+  message: {flexShrink: 1},
+}));

@@ -1,0 +1,50 @@
+import {View} from 'react-native';
+import useAnnouncement from 'common/Announcement/useAnnouncement';
+import Button from 'common/Button/Button';
+import IconHalo from 'common/IconHalo/IconHalo';
+import {TextBody, TextHeading} from 'common/Text/Text';
+import useStyles from './styles';
+
+/** An empty, denied or failed state, centred in the available space. */
+const StateMessage = ({
+  icon,
+  tone = 'positive',
+  illustration,
+  title,
+  message,
+  actionLabel,
+  actionIcon,
+  onAction,
+  children,
+  style,
+}) => {
+  const styles = useStyles();
+  useAnnouncement(title);
+
+  return (
+    <View style={[styles.container, style]}>
+      {illustration ?? <IconHalo icon={icon} tone={tone} size={128} />}
+      <View style={styles.text}>
+        <TextHeading role="heading" align="center">
+          {title}
+        </TextHeading>
+        {message ? (
+          <TextBody color="textMuted" align="center">
+            {message}
+          </TextBody>
+        ) : null}
+      </View>
+      {actionLabel ? (
+        <Button
+          label={actionLabel}
+          icon={actionIcon}
+          onPress={() => onAction()}
+          style={styles.action}
+        />
+      ) : null}
+      {children}
+    </View>
+  );
+};
+
+export default StateMessage;
