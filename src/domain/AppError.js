@@ -1,0 +1,12 @@
+/**
+ * An expected failure. `code` selects the user-facing text in
+ * localization/en/errors.js; `message` is for developers.
+ */
+export default class AppError extends Error {
+  constructor(code, message, details = {}) {
+    super(message);
+    this.name = 'AppError';
+    this.code = code;
+    this.details = details;
+  }
+}

@@ -1,0 +1,43 @@
+import AppError from './AppError';
+import {getUsedCount, isActive} from './restriction';
+import {normalizeText} from './text';
+
+export const OVERRIDE_SECONDS = 300;
+export const MAX_OVERRIDES_PER_DAY = 3;
+export const OVERRIDE_PHRASE = 'I need this';
+
+export const matchesOverridePhrase = text =>
+  normalizeText(text).replace(/ ?\.$/, '').toLowerCase() ===
+  OVERRIDE_PHRASE.toLowerCase();
+
+export const getRemainingOverrideCount = (overrideQuota, clock) =>
+  MAX_OVERRIDES_PER_DAY - getUsedCount(overrideQuota, clock);
+
+export const assertOverrideAllowed = ({
+  phrase,
+  restrictions,
+  openOverride,
+  clock,
+}) => {
+  if (isActive(restrictions.strictMode, clock)) {
+    throw new AppError('strictModeActive', 'Strict Mode forbids overrides');
+  }
+  if (openOverride) {
+    throw new AppError(
+      'overrideRunning',
+      `Override ${openOverride.id} is ${openOverride.status}`,
+    );
+  }
+  if (getRemainingOverrideCount(restrictions.overrideQuota, clock) === 0) {
+    throw new AppError(
+      'overrideLimitReached',
+      `All ${MAX_OVERRIDES_PER_DAY} overrides of the day are used`,
+    );
+  }
+  if (!matchesOverridePhrase(phrase)) {
+    throw new AppError(
+      'overridePhraseMismatch',
+      `phrase must be "${OVERRIDE_PHRASE}", got "${phrase}"`,
+    );
+  }
+};
