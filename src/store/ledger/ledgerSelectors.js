@@ -1,0 +1,1 @@
+export const selectBalanceSeconds = state => state.ledger.balanceSeconds;

@@ -1,0 +1,3 @@
+import createSnapshotReducer from 'store/createSnapshotReducer';
+
+export default createSnapshotReducer({}, snapshot => snapshot.restrictions);

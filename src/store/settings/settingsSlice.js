@@ -1,0 +1,6 @@
+import createSnapshotReducer from 'store/createSnapshotReducer';
+
+export default createSnapshotReducer(
+  {selectionToken: null},
+  snapshot => snapshot.settings,
+);
