@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const AddBook = () => <Screen testID="AddBook" />;
+
+export default AddBook;

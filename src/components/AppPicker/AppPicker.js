@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const AppPicker = () => <Screen testID="AppPicker" />;
+
+export default AppPicker;

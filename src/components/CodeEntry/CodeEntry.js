@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const CodeEntry = () => <Screen testID="CodeEntry" />;
+
+export default CodeEntry;

@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const Companion = () => <Screen testID="Companion" />;
+
+export default Companion;

@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const EditBook = () => <Screen testID="EditBook" />;
+
+export default EditBook;

@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const EmailEntry = () => <Screen testID="EmailEntry" />;
+
+export default EmailEntry;

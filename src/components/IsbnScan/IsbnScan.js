@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const IsbnScan = () => <Screen testID="IsbnScan" />;
+
+export default IsbnScan;

@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const Override = () => <Screen testID="Override" />;
+
+export default Override;

@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const Paywall = () => <Screen testID="Paywall" />;
+
+export default Paywall;

@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const Question = () => <Screen testID="Question" />;
+
+export default Question;

@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const StrictMode = () => <Screen testID="StrictMode" />;
+
+export default StrictMode;

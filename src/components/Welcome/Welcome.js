@@ -1,0 +1,5 @@
+import Screen from 'common/Screen/Screen';
+
+const Welcome = () => <Screen testID="Welcome" />;
+
+export default Welcome;

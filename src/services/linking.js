@@ -1,0 +1,13 @@
+import {Linking} from 'react-native';
+
+export default {
+  getInitialUrl: () => Linking.getInitialURL(),
+  subscribe: listener => {
+    const subscription = Linking.addEventListener('url', ({url}) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
+  openUrl: url => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
+};
