@@ -6,6 +6,7 @@ import svgr from 'vite-plugin-svgr';
 const DEV_DIRECTORY = import.meta.dirname;
 const PROJECT_DIRECTORY = path.dirname(DEV_DIRECTORY);
 const PORT = Number(process.env.PREVIEW_PORT ?? 5173);
+const API_URL = `http://127.0.0.1:${process.env.SERVER_PORT ?? 8000}`;
 const SERVER_OPTIONS = {host: '127.0.0.1', port: PORT, strictPort: true};
 
 // React Native libraries publish browser variants as .web.js, and JSX as .js.
@@ -26,6 +27,7 @@ const PREBUNDLED_DEPENDENCIES = [
   '@shopify/flash-list',
   'async-mutex',
   'axios',
+  'imurmurhash',
   'react',
   'react-dom',
   'react-dom/client',
@@ -42,6 +44,8 @@ const PREBUNDLED_DEPENDENCIES = [
   'sql.js',
   'tesseract.js',
   'uuid',
+  'wink-eng-lite-web-model',
+  'wink-nlp',
 ];
 
 const createBabelPlugin = () => ({
@@ -77,7 +81,11 @@ export default defineConfig(({mode}) => ({
     createBabelPlugin(),
     svgr({include: '**/*.svg', svgrOptions: {native: true}}),
   ],
-  define: {global: 'globalThis', __DEV__: mode === 'development'},
+  define: {
+    global: 'globalThis',
+    __DEV__: mode === 'development',
+    'process.env.API_URL': JSON.stringify(API_URL),
+  },
   resolve: {
     alias: {'react-native': 'react-native-web'},
     extensions: EXTENSIONS,
@@ -94,6 +102,9 @@ export default defineConfig(({mode}) => ({
   build: {
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
+      input: [path.join(DEV_DIRECTORY, 'phone.html')],
+      // 'use client' in dependencies has no meaning without server components.
+      checks: {moduleLevelDirective: false},
       // tesseract.js requests its language data by file name.
       output: {assetFileNames: 'assets/[name][extname]'},
     },
