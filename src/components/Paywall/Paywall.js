@@ -1,5 +1,78 @@
+import {useEffect} from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import Button from 'common/Button/Button';
 import Screen from 'common/Screen/Screen';
+import showToast from 'common/Toast/showToast';
+import strings from 'localization/strings';
+import {selectIsPremium} from 'store/billing/billingSelectors';
+import BenefitList from './BenefitList';
+import CheckoutFooter from './CheckoutFooter';
+import Headline from './Headline';
+import PaywallHeader from './PaywallHeader';
+import PaywallHero from './PaywallHero';
+import PendingPurchase from './PendingPurchase';
+import PlanPicker from './PlanPicker';
+import RenewalTerms from './RenewalTerms';
+import ReplaceBookButton from './ReplaceBookButton';
+import useStyles from './styles';
+import useCheckout from './useCheckout';
+import usePlans from './usePlans';
 
-const Paywall = () => <Screen testID="Paywall" />;
+/**
+ * `route.params.reason` is 'strictMode', 'books', 'addBook' or 'charts'. The
+ * screen closes once the user is premium, so callers watch selectIsPremium.
+ */
+const Paywall = ({navigation, route}) => {
+  const styles = useStyles();
+  const reason = route.params?.reason ?? 'general';
+  const isPremium = useSelector(selectIsPremium);
+  const planSelection = usePlans();
+  const checkout = useCheckout();
+  const closePaywall = () => navigation.goBack();
+
+  useEffect(() => {
+    if (isPremium) {
+      showToast({type: 'success', message: strings.paywall.activated});
+      navigation.goBack();
+    }
+  }, [isPremium, navigation]);
+
+  const footer = (
+    <>
+      <CheckoutFooter
+        plan={planSelection.selectedPlan}
+        checkout={checkout}
+        onClose={closePaywall}
+      />
+      {reason === 'addBook' ? (
+        <ReplaceBookButton disabled={checkout.isBusy} />
+      ) : null}
+    </>
+  );
+
+  return (
+    <Screen
+      edges={['bottom']}
+      hasPadding={false}
+      statusBarStyle="light-content"
+      header={<PaywallHeader checkout={checkout} onClose={closePaywall} />}
+      footer={footer}>
+      <PaywallHero />
+      <View style={styles.body}>
+        {checkout.isAwaitingApproval ? (
+          <PendingPurchase />
+        ) : (
+          <>
+            <Headline reason={reason} />
+            <BenefitList />
+            <PlanPicker {...planSelection} disabled={checkout.isBusy} />
+            <RenewalTerms />
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+};
 
 export default Paywall;

@@ -1,1 +1,69 @@
-export default {};
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
+import {PREMIUM_CHART_DAY_COUNT} from 'domain/entitlement';
+import {STRICT_DAY_COUNTS} from 'domain/strictMode';
+
+const MAX_BUTTON_TITLE_LENGTH = 28;
+const PERIODS = {monthly: 'a month', yearly: 'a year'};
+const STORE_NAMES = {appStore: 'the App Store', playStore: 'Google Play'};
+
+const truncateTitle = title => {
+  const graphemes = [...splitGraphemes(title)];
+  return graphemes.length > MAX_BUTTON_TITLE_LENGTH
+    ? `${graphemes.slice(0, MAX_BUTTON_TITLE_LENGTH).join('').trimEnd()}…`
+    : title;
+};
+
+export default {
+  title: 'Premium',
+  storeNames: STORE_NAMES,
+  headlines: {
+    general: 'Keep the habit growing',
+    strictMode: 'Lock in for longer',
+    books: 'Read all your books',
+    addBook: 'Room for every book',
+    charts: 'See your whole month',
+  },
+  freeNote: 'Blocking and earning stay free.',
+  benefits: {
+    books: {
+      title: 'Unlimited books',
+      description: 'Keep several on the go at once',
+    },
+    strictMode: {
+      title: 'Longer Strict Mode',
+      description: `Lock in for up to ${Math.max(...STRICT_DAY_COUNTS)} days`,
+    },
+    charts: {
+      title: `${PREMIUM_CHART_DAY_COUNT}-day charts`,
+      description: 'Watch your reading add up',
+    },
+  },
+
+  plans: 'Plans',
+  planNames: {monthly: 'Monthly', yearly: 'Yearly'},
+  periods: PERIODS,
+  formatSaving: percentage => `Save ${percentage}%`,
+  plansLoading: 'Loading prices',
+  plansFailed: "Couldn't load the prices.",
+  plansOffline: "Prices appear when you're back online.",
+
+  subscribe: 'Subscribe',
+  awaitingPrices: 'Available once the prices load.',
+  formatRenewal: ({id, displayPrice}) =>
+    `Renews at ${displayPrice} ${PERIODS[id]}. Cancel anytime.`,
+  formatTerms: store =>
+    `You pay through ${STORE_NAMES[store]} when you confirm. Your plan renews automatically unless you cancel it there at least 24 hours before the period ends.`,
+  terms: 'Terms of Use',
+  privacy: 'Privacy Policy',
+  restore: 'Restore',
+  restorePurchases: 'Restore purchases',
+  formatReplaceBook: title => `Replace ${truncateTitle(title)} instead`,
+
+  offline: "You're offline. Connect to subscribe or restore.",
+  cancelled: "Purchase cancelled. You weren't charged.",
+  nothingToRestore: 'No subscription found to restore.',
+  activated: 'Premium is on. Happy reading!',
+  pendingTitle: 'Almost there',
+  pendingMessage:
+    "Your purchase is waiting to be confirmed. Premium turns on by itself once it is, so there's no need to buy again.",
+};

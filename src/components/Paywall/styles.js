@@ -1,0 +1,64 @@
+import createThemedStyles from 'theme/createThemedStyles';
+
+export const PLAN_HEIGHT = 68;
+
+export default createThemedStyles(({colors, spacing}) => ({
+  header: {backgroundColor: colors.heroUnlockedTop},
+  hero: {alignItems: 'center'},
+  // Fills the gap under the header while iOS bounces the scroll view.
+  overscrollBackground: {
+    position: 'absolute',
+    bottom: '100%',
+    width: '100%',
+    height: 1000,
+    backgroundColor: colors.heroUnlockedTop,
+  },
+  body: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+  benefits: {gap: spacing.xs},
+  benefit: {minHeight: 44, paddingHorizontal: spacing.md, paddingVertical: 0},
+  plans: {gap: spacing.sm},
+  plan: {
+    minHeight: PLAN_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  planBody: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
+  planName: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  saving: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+  },
+  price: {maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end'},
+  plansUnavailable: {
+    minHeight: 2 * PLAN_HEIGHT + spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: -spacing.sm,
+  },
+  notice: {paddingVertical: spacing.md},
+}));
