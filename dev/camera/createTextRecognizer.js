@@ -12,6 +12,14 @@ const WORKER_OPTIONS = {
   errorHandler: () => {},
 };
 
+const RECOGNITION_OPTIONS = {
+  tessedit_pageseg_mode: PSM.AUTO,
+  // Sauvola thresholding also reads the shaded part of a page.
+  thresholding_method: '2',
+  // Tesseract writes its progress notes to console.error by default.
+  debug_file: '/dev/null',
+};
+
 const convertTextBox = ({text, bbox: {x0, y0, x1, y1}}) => ({
   text: text.trim(),
   frame: {left: x0, top: y0, width: x1 - x0, height: y1 - y0},
@@ -35,12 +43,9 @@ export const createTextRecognizer = () => {
     recognizeText: async photoUri => {
       workerPromise ??= createWorker('eng', OEM.LSTM_ONLY, WORKER_OPTIONS);
       const worker = await workerPromise;
-      const {data} = await worker.recognize(
-        photoUri,
-        // Tesseract writes its progress notes to console.error by default.
-        {tessedit_pageseg_mode: PSM.AUTO, debug_file: '/dev/null'},
-        {blocks: true},
-      );
+      const {data} = await worker
+        .recognize(photoUri, RECOGNITION_OPTIONS, {blocks: true})
+        .catch(message => Promise.reject(new Error(message)));
       return {text: data.text, blocks: data.blocks.map(convertBlock)};
     },
   };

@@ -8,10 +8,10 @@ const MARGIN = 110;
 const HEADER_BASELINE = 110;
 const BODY_BASELINE = 215;
 const FOOTER_BASELINE = 1715;
-const LINE_HEIGHT = 50;
+const LINE_HEIGHT = 54;
 const PARAGRAPH_INDENT = 44;
 const CAPTION_LINE_HEIGHT = 90;
-const FONT_SIZES = {margin: 25, body: 33, caption: 46, heading: 96};
+const FONT_SIZES = {margin: 25, body: 35, caption: 46, heading: 96};
 
 const INK_COLOR = '#2b2118';
 const GUTTER_COLOR = '#e2d0ab';

@@ -12,6 +12,8 @@ const REPLACEMENTS = [
   [/(^| )([“‘„]) /g, '$1$2'],
   [/ ”/g, '”'],
   [/\. ?\. ?\./g, '…'],
+  // The dash that introduces dialogue is often read as a hyphen.
+  [/(^| )-(?!-)/g, '$1—'],
 ];
 
 export const normalizeTypography = text =>

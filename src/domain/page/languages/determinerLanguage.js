@@ -66,6 +66,5 @@ export const createDeterminerLanguage = ({
       !singleLetterWords.includes(normalized),
     areSynonyms: createSynonymTest(synonymGroups),
     recallWords,
-    maxErrorShare: 0.6,
   };
 };

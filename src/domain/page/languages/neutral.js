@@ -13,11 +13,9 @@ import {isCapitalized, isCapitalizedMidSentence} from '../words';
  *
  * @typedef {object} Language
  * @property {(sentences: object[]) => Noun[]} findNouns
- * @property {(token: object) => boolean} isMisreadWord
+ * @property {(token: object, wordCounts: Map) => boolean} isMisreadWord
  * @property {(word: string, otherWord: string) => boolean} areSynonyms
  * @property {Set<string>} recallWords Distractors for word recall.
- * @property {number} maxErrorShare Above it, sentences that look correct
- *   probably hold undetected errors, and none is shown.
  */
 
 // Words with one ending tend to share their part of speech and inflection.
@@ -46,5 +44,4 @@ export const createNeutralLanguage = stopWords => ({
   isMisreadWord: () => false,
   areSynonyms: () => false,
   recallWords: new Set(),
-  maxErrorShare: 0.5,
 });

@@ -10,6 +10,8 @@ const MIN_SENTENCE_WORD_COUNT = 8;
 const MAX_PREFERRED_WORD_COUNT = 32;
 // Bounds the search, which compares each answer with every noun.
 const MAX_ANSWER_COUNT = 30;
+// Above this rate, a sentence that looks correct is likely to be misread too.
+const MAX_ERROR_RATE = 0.04;
 
 const COSTS = {
   abstractAnswer: 5,
@@ -63,7 +65,7 @@ const formatSentence = ({sentence, token}) => {
   const before = text.slice(0, token.offset);
   const after = text
     .slice(token.offset + token.text.length)
-    .replace(/ ?[;:]$/, '…');
+    .replace(/ ?[;:,]$/, '…');
   return balanceQuotes(
     `${hasPreviousClause ? '…' : ''}${before}${BLANK}${after}`,
   );
@@ -71,7 +73,7 @@ const formatSentence = ({sentence, token}) => {
 
 /** Returns the cloze question of lowest cost, or null if `page` has none. */
 export const createCloze = (page, getRandomNumber) => {
-  if (page.errorShare > page.language.maxErrorShare) {
+  if (page.errorRate > MAX_ERROR_RATE) {
     return null;
   }
   const candidates = sortBy(page.answers.filter(canBeAnswer), getAnswerCost)

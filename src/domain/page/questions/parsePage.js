@@ -1,7 +1,7 @@
 import {getShare, sumBy} from '../collections';
 import {detectLanguage} from '../languages/detectLanguage';
 import {countOccurrences, getStem, isCapitalized, splitWords} from '../words';
-import {hasRecognitionError} from './recognitionErrors';
+import {countRecognitionErrors, isPossiblyMisread} from './recognitionErrors';
 import {MAX_SENTENCE_WORD_COUNT, splitSentences} from './sentences';
 
 const MIN_DISTINCT_WORD_COUNT = 30;
@@ -21,11 +21,12 @@ const isProse = ({isComplete, wordCount, tokens, words}) =>
   getShare(tokens, token => /\d/.test(token.text)) <= MAX_NUMBER_SHARE;
 
 /**
- * Returns `{language, wordCounts, nouns, errorShare}`, or null if `pageText`
- * is not prose. `errorShare` is the share of words in misread sentences.
+ * Returns `{language, wordCounts, nouns, errorRate}`, or null if `pageText` is
+ * not prose. `errorRate` is the number of recognition errors per word.
  */
 export const parsePage = pageText => {
-  const wordCounts = countOccurrences(splitWords(pageText));
+  const words = splitWords(pageText);
+  const wordCounts = countOccurrences(words);
   const uncheckedSentences = splitSentences(pageText);
   if (
     wordCounts.size < MIN_DISTINCT_WORD_COUNT ||
@@ -34,9 +35,12 @@ export const parsePage = pageText => {
     return null;
   }
   const language = detectLanguage(wordCounts);
-  const sentences = uncheckedSentences.map(sentence => ({
+  const errorCounts = uncheckedSentences.map(sentence =>
+    countRecognitionErrors(sentence, language, wordCounts),
+  );
+  const sentences = uncheckedSentences.map((sentence, index) => ({
     ...sentence,
-    hasError: hasRecognitionError(sentence, language),
+    hasError: errorCounts[index] > 0 || isPossiblyMisread(sentence),
   }));
   const nouns = language
     .findNouns(sentences)
@@ -46,6 +50,6 @@ export const parsePage = pageText => {
       stem: getStem(noun.token.text),
       occurrenceCount: wordCounts.get(noun.token.normalized),
     }));
-  const errorShare = getWordShare(sentences, sentence => sentence.hasError);
-  return {language, wordCounts, nouns, errorShare};
+  const errorRate = sumBy(errorCounts, count => count) / words.length;
+  return {language, wordCounts, nouns, errorRate};
 };

@@ -2,16 +2,18 @@ import {hasLowercase, isCapitalized} from '../words';
 import {isAbbreviation} from './sentences';
 
 const MALFORMED_TEXT_PATTERNS = [
-  // A symbol that prose does not use.
-  /[^\p{L}\d ,.;:!?…'‘’"“”„«»()¿¡—–$£€%-]/u,
   // A digit in a word, other than an ordinal or a decade.
-  /[a-z]\d|\d(?!(?:st|nd|rd|th|s)\b)[a-z]/i,
+  /[a-z]\d|\d(?!(?:st|nd|rd|th|s)\b)[a-z]/gi,
   // A capital in a word, other than in names such as McCoy.
-  /(?<!\b(?:M|Ma|D|L))[a-z][A-Z]|[A-Z]{2}[a-z]{2}/,
+  /[a-z](?<!\b(?:Mc|Mac|De|Le))[A-Z]|[A-Z]{2}[a-z]{2}/g,
   // A stray, doubled or unspaced punctuation mark.
-  / [.,]|[,;:][.,;:!?]|[.!?]\.|[,;:!?][a-zA-Z]|[a-z]{2}\.[a-zA-Z]/,
-  /[a-z]- | -[a-z]|[,.;]-(?!-)|[a-z]["“”‘][a-z]| ['‘’"] /,
+  / [.,]|[,;:][.,;:!?]|[.!?]\.|[,;:!?][a-zA-Z]|[a-z]{2}\.[a-zA-Z]/g,
+  /[a-z]- |[,.;]-(?!-)|[a-z]["“”‘][a-z]| ['‘’"] /g,
 ];
+const PROSE_SYMBOL_PATTERN = /[\d,.;:!?…'‘’"“”„«»()¿¡—–$£€%-]/;
+
+const isUnexpectedSymbol = ({text, isWord}) =>
+  !isWord && !PROSE_SYMBOL_PATTERN.test(text);
 
 const hasMisplacedFullStop = ({text, previous, next}) =>
   text === '.' &&
@@ -19,21 +21,29 @@ const hasMisplacedFullStop = ({text, previous, next}) =>
   !isCapitalized(next.text) &&
   !isAbbreviation(previous.text);
 
-// A lone digit is usually a misread "I", "O" or footnote mark.
-const isLoneDigit = ({text, next}) => /^\d$/.test(text) && next.text !== ',';
+/** Counts the signs that the recognizer misread `sentence`. */
+export const countRecognitionErrors = (sentence, language, wordCounts) =>
+  MALFORMED_TEXT_PATTERNS.flatMap(pattern => sentence.text.match(pattern) ?? [])
+    .length +
+  sentence.tokens.filter(
+    token => isUnexpectedSymbol(token) || hasMisplacedFullStop(token),
+  ).length +
+  sentence.words.filter(word => language.isMisreadWord(word, wordCounts))
+    .length;
 
 // Small capitals follow a drop capital, which recognizers often miss.
 const startsWithSmallCapitals = ({words}) =>
   words.slice(0, 2).some(({text}) => text.length > 1 && !hasLowercase(text));
 
-const hasUnmatchedParenthesis = text =>
+// A lone digit is often a misread "I", "O" or footnote mark.
+const hasLoneDigit = ({tokens}) =>
+  tokens.some(({text, next}) => /^\d$/.test(text) && next.text !== ',');
+
+const hasUnmatchedParenthesis = ({text}) =>
   text.split('(').length !== text.split(')').length;
 
-export const hasRecognitionError = (sentence, language) =>
-  MALFORMED_TEXT_PATTERNS.some(pattern => pattern.test(sentence.text)) ||
-  hasUnmatchedParenthesis(sentence.text) ||
+/** True for what is unsafe to show, although it may be printed that way. */
+export const isPossiblyMisread = sentence =>
   startsWithSmallCapitals(sentence) ||
-  sentence.tokens.some(
-    token => hasMisplacedFullStop(token) || isLoneDigit(token),
-  ) ||
-  sentence.words.some(language.isMisreadWord);
+  hasLoneDigit(sentence) ||
+  hasUnmatchedParenthesis(sentence);

@@ -1,3 +1,4 @@
+import {sortBy} from '../collections';
 import {createWordSet, hasSentenceEnding} from '../words';
 
 export const MAX_SENTENCE_WORD_COUNT = 45;
@@ -13,7 +14,11 @@ const BOUNDARY_TOKEN = {text: '', normalized: '', isWord: false};
 
 // French sets a space before the closing guillemet.
 const SENTENCE_END_PATTERN = /[.!?…](?:["'’”“»«)]| »){0,3} (?!»(?: |$))/g;
-const CLAUSE_END_PATTERN = /[;:] /g;
+const CLAUSE_END_PATTERNS = [
+  /[;:] /g,
+  /, (?=and|but|which|who|when|while)/g,
+  /, /g,
+];
 
 /** True if the full stop that follows `word` need not end a sentence. */
 export const isAbbreviation = word =>
@@ -36,10 +41,8 @@ const tokenizeText = text => {
   return tokens;
 };
 
-const splitAfter = (text, pattern, isBoundary = () => true) => {
-  const offsets = [...text.matchAll(pattern)]
-    .filter(isBoundary)
-    .map(match => match.index + match[0].length);
+const splitAfterMatches = (text, matches) => {
+  const offsets = matches.map(match => match.index + match[0].length);
   return [0, ...offsets].map((offset, index) =>
     text.slice(offset, offsets[index]).trim(),
   );
@@ -59,7 +62,28 @@ const isSentenceBoundary = ({0: ending, index, input}) => {
   );
 };
 
+const splitParagraph = text =>
+  splitAfterMatches(
+    text,
+    [...text.matchAll(SENTENCE_END_PATTERN)].filter(isSentenceBoundary),
+  );
+
 const countWords = text => text.split(' ').length;
+
+/** Halves `text` at its strongest punctuation until each part can be shown. */
+const splitClauses = text => {
+  if (countWords(text) <= MAX_SENTENCE_WORD_COUNT) {
+    return [text];
+  }
+  const [boundary] = CLAUSE_END_PATTERNS.flatMap(pattern =>
+    sortBy([...text.matchAll(pattern)], match =>
+      Math.abs(match.index - text.length / 2),
+    ),
+  );
+  return boundary
+    ? splitAfterMatches(text, [boundary]).flatMap(splitClauses)
+    : [text];
+};
 
 /**
  * Returns the sentences of `pageText`. A sentence that is too long to show is
@@ -69,12 +93,9 @@ const countWords = text => text.split(' ').length;
 export const splitSentences = pageText =>
   pageText
     .split('\n')
-    .flatMap(text => splitAfter(text, SENTENCE_END_PATTERN, isSentenceBoundary))
+    .flatMap(splitParagraph)
     .flatMap(text =>
-      (countWords(text) > MAX_SENTENCE_WORD_COUNT
-        ? splitAfter(text, CLAUSE_END_PATTERN)
-        : [text]
-      ).map((clause, index, clauses) => ({
+      splitClauses(text).map((clause, index, clauses) => ({
         text: clause,
         hasPreviousClause: index > 0,
         hasNextClause: index < clauses.length - 1,

@@ -3,17 +3,20 @@ import {
   IDIOMS,
   IRREGULAR_PLURALS,
   MASS_NOUNS,
+  NOUNS_IN_ING,
   UNINFORMATIVE_WORDS,
   VAGUE_NOUNS,
 } from './grammarWords';
 import {getNounCategory} from './nounCategories';
-import {isInVocabulary} from './tagger';
+import {isKnownWord} from './spelling';
 
 const MODIFIER_TAGS = ['ADJ', 'NOUN', 'PROPN', 'NUM'];
 const VOWEL_SOUND_PATTERN = /^(?:[aio]|e(?!u)|u(?!ni|s[eau]|t[ei])|hono|heir)/;
 
 const isPlural = word =>
   IRREGULAR_PLURALS.has(word) || /(?:[^sui]s|[^i]men)$/.test(word);
+
+const isGerund = word => /[aeiouy].*ing$/.test(word) && !NOUNS_IN_ING.has(word);
 
 const isDeterminer = ({normalized}) =>
   DETERMINERS.has(normalized) || normalized.endsWith("'s");
@@ -72,7 +75,8 @@ export const parseCommonNoun = (token, getTag) => {
     getTag(token.next) === 'NOUN' ||
     VAGUE_NOUNS.has(word) ||
     VAGUE_NOUNS.has(word.replace(/s$/, '')) ||
-    !isInVocabulary(word)
+    isGerund(word) ||
+    !isKnownWord(word)
   ) {
     return null;
   }
@@ -82,9 +86,11 @@ export const parseCommonNoun = (token, getTag) => {
   if (!blankForm) {
     return null;
   }
+  const isInCompound =
+    getTag(token.previous) === 'NOUN' && !isDeterminer(token.previous);
   return {
     forms,
-    blankForm: isInIdiom(token, phraseStart) ? null : blankForm,
+    blankForm: isInCompound || isInIdiom(token, phraseStart) ? null : blankForm,
     category: getNounCategory(word),
     contextHintCount: countContextHints(token),
   };

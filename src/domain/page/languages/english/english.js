@@ -1,33 +1,37 @@
-import {isCapitalized, isCapitalizedMidSentence} from '../../words';
+import {isCapitalized} from '../../words';
 import {createSynonymTest} from '../synonyms';
 import {RECALL_WORDS, SYNONYM_GROUPS} from './choiceWords';
 import {parseCommonNoun} from './commonNouns';
 import {SPEECH_VERBS} from './grammarWords';
-import {parseName} from './names';
-import {isMisreadWord} from './spelling';
-import {isInVocabulary, tagText} from './tagger';
+import {parseNames} from './names';
+import {isKnownWord, isMisreadWord} from './spelling';
+import {tagText} from './tagger';
 
 const isInDialogueTag = ({previous, next}) =>
   [next, previous, previous.previous, previous.previous?.previous].some(token =>
     SPEECH_VERBS.has(token?.normalized),
   );
 
-const findNouns = sentences => {
-  const words = sentences.flatMap(sentence => sentence.words);
-  const spellings = new Set(words.map(token => token.text));
-  const names = new Set(
-    words
-      .filter(isCapitalizedMidSentence)
-      .filter(token => !spellings.has(token.normalized))
-      .map(token => token.text),
+const tagTokens = sentences =>
+  new Map(
+    sentences.flatMap(({text, tokens}) => {
+      const tagsByOffset = tagText(text);
+      return tokens.map(token => [token, tagsByOffset.get(token.offset)]);
+    }),
   );
 
-  return sentences.flatMap(sentence => {
-    const tagsByOffset = tagText(sentence.text);
-    const getTag = token => tagsByOffset.get(token.offset);
-    return sentence.words.flatMap(token => {
+const findNouns = sentences => {
+  const tags = tagTokens(sentences);
+  const getTag = token => tags.get(token);
+  const names = parseNames(
+    sentences.flatMap(({words}) => words),
+    getTag,
+  );
+
+  return sentences.flatMap(sentence =>
+    sentence.words.flatMap(token => {
       const noun = isCapitalized(token.text)
-        ? parseName(token, getTag, names)
+        ? names.get(token)
         : parseCommonNoun(token, getTag);
       if (!noun) {
         return [];
@@ -37,10 +41,10 @@ const findNouns = sentences => {
         token,
         sentence,
         blankForm: isInDialogueTag(token) ? null : noun.blankForm,
-        isInVocabulary: isInVocabulary(token.normalized),
+        isInVocabulary: isKnownWord(token.normalized),
       };
-    });
-  });
+    }),
+  );
 };
 
 export const english = {
@@ -48,5 +52,4 @@ export const english = {
   isMisreadWord,
   areSynonyms: createSynonymTest(SYNONYM_GROUPS),
   recallWords: RECALL_WORDS,
-  maxErrorShare: 0.7,
 };

@@ -10,7 +10,9 @@ export const TITLES = createWordSet(`
   king queen prince princess saint st
 `);
 
-export const LOCATIVE_PREPOSITIONS = createWordSet('in at near into');
+export const LOCATIVE_PREPOSITIONS = createWordSet(
+  'in at near into to from of toward towards through',
+);
 
 /** These follow any noun, so they do not hint at the one before them. */
 export const UNINFORMATIVE_WORDS = createWordSet(`
@@ -27,6 +29,11 @@ export const SPEECH_VERBS = createWordSet(`
 
 export const IRREGULAR_PLURALS = createWordSet(`
   children people teeth geese cattle police
+`);
+
+export const NOUNS_IN_ING = createWordSet(`
+  building ceiling clearing clothing drawing landing lightning meeting painting
+  pudding railing shilling stocking warning wedding
 `);
 
 export const MASS_NOUNS = createWordSet(`

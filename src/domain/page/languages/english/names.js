@@ -1,22 +1,37 @@
 import {isCapitalized, isCapitalizedMidSentence} from '../../words';
-import {DETERMINERS, LOCATIVE_PREPOSITIONS, TITLES} from './grammarWords';
+import {
+  DETERMINERS,
+  LOCATIVE_PREPOSITIONS,
+  SPEECH_VERBS,
+  TITLES,
+} from './grammarWords';
 
 const CALENDAR_NAME_PATTERN =
   /^(?:\w+day|january|february|march|april|august|\w+[mo]ber|christmas|easter)$/;
 
-const getTitle = ({previous}) =>
-  previous.text === '.' ? previous.previous : previous;
+const hasTitle = ({previous}) =>
+  TITLES.has((previous.text === '.' ? previous.previous : previous).normalized);
 
-const getForm = token => {
-  if (TITLES.has(getTitle(token).normalized)) {
+const followsLocativePreposition = ({previous}) =>
+  LOCATIVE_PREPOSITIONS.has(previous.normalized);
+
+const isUsedAsPerson = (token, getTag) =>
+  hasTitle(token) ||
+  SPEECH_VERBS.has(token.previous.normalized) ||
+  (['VERB', 'AUX'].includes(getTag(token.next)) &&
+    !followsLocativePreposition(token));
+
+const getForm = (token, occurrences, getTag) => {
+  if (hasTitle(token)) {
     return 'titledName';
   }
   if (DETERMINERS.has(token.previous.normalized)) {
     return token.text.endsWith('s') ? 'pluralName' : 'determinedName';
   }
-  return LOCATIVE_PREPOSITIONS.has(token.previous.normalized)
-    ? 'placeName'
-    : 'name';
+  const isPlace =
+    occurrences.some(followsLocativePreposition) &&
+    !occurrences.some(occurrence => isUsedAsPerson(occurrence, getTag));
+  return isPlace ? 'placeName' : 'personName';
 };
 
 // Half of "New York", or the adjective in "Spanish ships", is no name alone.
@@ -28,21 +43,30 @@ const isPartOfPhrase = ({previous, next}, getTag) =>
     !TITLES.has(previous.normalized) &&
     (getTag(previous) === 'PROPN' || isCapitalizedMidSentence(previous)));
 
-/** `names` holds the words that the page capitalizes within a sentence. */
-export const parseName = (token, getTag, names) => {
-  const form = getForm(token);
-  if (
-    getTag(token) !== 'PROPN' ||
-    !(names.has(token.text) || form === 'titledName') ||
-    CALENDAR_NAME_PATTERN.test(token.normalized) ||
-    isPartOfPhrase(token, getTag)
-  ) {
-    return null;
+const isName = (token, occurrences, getTag) =>
+  getTag(token) === 'PROPN' &&
+  (hasTitle(token) || occurrences.some(isCapitalizedMidSentence)) &&
+  !CALENDAR_NAME_PATTERN.test(token.normalized) &&
+  !/^an?$/.test(token.previous.normalized) &&
+  !isPartOfPhrase(token, getTag);
+
+/** Maps each token of `words` that is a name to its noun properties. */
+export const parseNames = (words, getTag) => {
+  const capitalizedWords = words.filter(({text}) => isCapitalized(text));
+  const names = new Map();
+  for (const token of capitalizedWords) {
+    const occurrences = capitalizedWords.filter(
+      ({text}) => text === token.text,
+    );
+    if (isName(token, occurrences, getTag)) {
+      const form = getForm(token, occurrences, getTag);
+      names.set(token, {
+        blankForm: form,
+        forms: [form],
+        category: 'name',
+        contextHintCount: 0,
+      });
+    }
   }
-  return {
-    blankForm: form,
-    forms: [form],
-    category: 'name',
-    contextHintCount: 0,
-  };
+  return names;
 };
