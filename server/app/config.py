@@ -1,7 +1,9 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+from functools import partial
 from typing import Annotated, Literal, Self, TypeVar
 
+from cryptography.hazmat.primitives.asymmetric import ec, rsa
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import AfterValidator, Field, NameEmail, SecretStr, ValidationError, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -20,20 +22,25 @@ def validate_secret(secret: SecretStr) -> SecretStr:
     return secret
 
 
-def validate_private_key(private_key: SecretStr) -> SecretStr:
+def validate_private_key(key_class: type, secret: SecretStr) -> SecretStr:
     # Google's JSON key file and single-line environment files escape the line breaks.
-    pem = private_key.get_secret_value().replace("\\n", "\n")
+    pem = secret.get_secret_value().replace("\\n", "\n")
     try:
-        load_pem_private_key(pem.encode(), password=None)
+        private_key = load_pem_private_key(pem.encode(), password=None)
     except (TypeError, ValueError) as error:
         raise ValueError("must be an unencrypted private key in PEM format") from error
+    if not isinstance(private_key, key_class):
+        raise ValueError(f"must be an {key_class.__name__}, got {type(private_key).__name__}")
     return SecretStr(pem)
 
 
 NonEmptyString = Annotated[str, Field(min_length=1)]
 Port = Annotated[int, Field(ge=1, le=65535)]
 PostgresUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
-PrivateKey = Annotated[SecretStr, AfterValidator(validate_private_key)]
+EllipticCurvePem = Annotated[
+    SecretStr, AfterValidator(partial(validate_private_key, ec.EllipticCurvePrivateKey))
+]
+RsaPem = Annotated[SecretStr, AfterValidator(partial(validate_private_key, rsa.RSAPrivateKey))]
 RandomSecret = Annotated[SecretStr, AfterValidator(validate_secret)]
 
 
@@ -76,13 +83,13 @@ class ProductionSettings(SmtpSettings, CoreSettings):
     job_queue_name: NonEmptyString = "foxleaf"
     apple_team_id: NonEmptyString
     apple_key_id: NonEmptyString
-    apple_private_key: PrivateKey
+    apple_private_key: EllipticCurvePem
     apple_services_id: NonEmptyString
     apple_redirect_uri: str = Field(pattern=r"^https://")
     google_web_client_id: NonEmptyString
     google_ios_client_id: NonEmptyString
     play_service_account_email: NonEmptyString
-    play_private_key: PrivateKey
+    play_private_key: RsaPem
     accept_sandbox_purchases: bool = False
 
 

@@ -22,7 +22,8 @@ async def get_or_create_account(
         )
         .returning(Account)
     )
-    return (await database.scalars(statement)).one()
+    account: Account = (await database.exec(statement)).scalar_one()
+    return account
 
 
 async def delete_account(database: AsyncSession, account_id: UUID) -> None:

@@ -21,6 +21,7 @@ APPLE_INTERMEDIATE_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.2.1")
 
 VERIFICATION_ERRORS = (
     jwt.PyJWTError,
+    OverflowError,
     ValueError,
     VerificationError,
     x509.ExtensionNotFound,

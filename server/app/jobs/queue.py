@@ -1,4 +1,5 @@
 import json
+from datetime import timedelta
 from enum import StrEnum, auto
 from typing import Any
 
@@ -6,10 +7,13 @@ from arq import ArqRedis
 from redis import RedisError
 from redis.asyncio import ConnectionPool
 
+from app.clock import get_current_time
 from app.config import ProductionSettings
 from app.errors import UpstreamError
 
 REDIS_TIMEOUT_SECONDS = 2
+# arq starts jobs in order of due time. Backdating puts a sign-in code ahead of any backlog.
+EMAIL_JOB_BACKDATING = timedelta(hours=1)
 
 
 class JobName(StrEnum):
@@ -48,7 +52,10 @@ class RedisJobQueue:
         arq stores and logs arguments, so a job gets only a row ID and reads the rest itself.
         """
         job_id = f"{self._redis.default_queue_name}:{name}:{row_id}"
+        due_at = get_current_time()
+        if name is JobName.SEND_EMAIL_CODE:
+            due_at -= EMAIL_JOB_BACKDATING
         try:
-            await self._redis.enqueue_job(name, row_id, _job_id=job_id)
+            await self._redis.enqueue_job(name, row_id, _job_id=job_id, _defer_until=due_at)
         except RedisError as error:
             raise UpstreamError(f"Queueing {name} in Redis failed: {error}") from error
