@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import Button from 'common/Button/Button';
 import Screen from 'common/Screen/Screen';
 import showToast from 'common/Toast/showToast';
 import strings from 'localization/strings';
