@@ -1,1 +1,39 @@
-export default {};
+import {
+  MAX_OVERRIDES_PER_DAY,
+  OVERRIDE_PHRASE,
+  OVERRIDE_SECONDS,
+} from 'domain/override';
+import common from './common';
+import time from './time';
+
+const DURATION = common.formatMinutes(OVERRIDE_SECONDS / 60);
+
+export default {
+  title: 'Emergency Override',
+  headline: 'Need your apps now?',
+  message: `An override opens them for ${DURATION} and leaves your balance as it is.`,
+  formatRemainingCount: count =>
+    `${count} of ${MAX_OVERRIDES_PER_DAY} left today`,
+  duration: time.formatTimeLeft(OVERRIDE_SECONDS),
+  used: 'Used',
+  phraseLabel: `Type "${OVERRIDE_PHRASE}" to unlock`,
+  unlock: `Unlock for ${DURATION}`,
+  unlocked: `Your apps are open for ${DURATION}`,
+
+  runningTitle: 'Your apps are open',
+  runningMessage: 'The override ends by itself, even if you close Foxleaf.',
+  countdownUnit: 'left',
+  formatCountdownLabel: seconds => `${time.formatTimeLeft(seconds)} left`,
+
+  exhaustedTitle: "That's all for today",
+  formatExhaustedMessage: resetTime =>
+    `You get ${MAX_OVERRIDES_PER_DAY} new overrides on ${time.formatWeekdayTime(resetTime)}.`,
+  strictTitle: 'Strict Mode is on',
+  formatStrictMessage: endTime =>
+    `Overrides are off until ${time.formatDateTime(endTime)}.`,
+  unverifiedTime: 'Until then, your overrides may come back late.',
+  formatReadingHint: secondsPerPage =>
+    `One page opens your apps for ${common.formatMinutes(secondsPerPage / 60)}.`,
+  scan: 'Scan a page instead',
+  signIn: 'Sign in to earn time',
+};
