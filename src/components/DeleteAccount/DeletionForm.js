@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import Banner from 'common/Banner/Banner';
+import Button from 'common/Button/Button';
+import PhraseField from 'common/PhraseField/PhraseField';
+import {normalizeText} from 'domain/text';
+import strings from 'localization/strings';
+import {selectIsOnline} from 'store/app/appSelectors';
+
+const {deletion} = strings.settings;
+
+const matchesDeletionPhrase = text =>
+  normalizeText(text).replace(/ ?\.$/, '').toLowerCase() === deletion.phrase;
+
+const DeletionForm = ({isPending, onSubmit}) => {
+  const isOnline = useSelector(selectIsOnline);
+  const [phrase, setPhrase] = useState('');
+  const isMatch = matchesDeletionPhrase(phrase);
+
+  return (
+    <>
+      {isOnline ? (
+        <PhraseField
+          label={deletion.phraseLabel}
+          value={phrase}
+          isMatch={isMatch}
+          onChangeText={setPhrase}
+        />
+      ) : (
+        <Banner tone="warning" icon="wifi-off" message={deletion.offline} />
+      )}
+      <Button
+        variant="danger"
+        label={deletion.confirm}
+        disabled={!isMatch || !isOnline}
+        isLoading={isPending}
+        onPress={onSubmit}
+      />
+    </>
+  );
+};
+
+export default DeletionForm;
