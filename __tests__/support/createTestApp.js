@@ -62,6 +62,7 @@ const createTestApp = async (options = {}) => {
       await dispatch(syncWithPhone());
       await dispatch(syncWithServer());
     },
+    killApp: () => unsubscribe(),
     /** Discards all in-memory state, and launches again. */
     restartApp: async (services = phone.services) => {
       unsubscribe();

@@ -33,6 +33,9 @@ const createStore = services =>
     },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
+        // Both development checks would traverse the state on every clock tick.
+        immutableCheck: false,
+        serializableCheck: false,
         thunk: {
           extraArgument: {
             ...services,

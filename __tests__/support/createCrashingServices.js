@@ -1,0 +1,39 @@
+/**
+ * Wraps `services`. After `crashAfterCalls(callCount)`, every SQLite and native
+ * call beyond `callCount` fails without effect, as in a killed process.
+ */
+const createCrashingServices = services => {
+  let remainingCallCount = Infinity;
+
+  const withCrash =
+    method =>
+    async (...args) => {
+      if (remainingCallCount-- <= 0) {
+        throw Object.assign(new Error('Simulated crash'), {code: 'crash'});
+      }
+      return method(...args);
+    };
+
+  const {database, screenTime} = services;
+  return {
+    crashAfterCalls: callCount => {
+      remainingCallCount = callCount;
+    },
+    services: {
+      ...services,
+      database: {
+        openConnection: async () => ({
+          execute: withCrash((await database.openConnection()).execute),
+        }),
+      },
+      screenTime: {
+        ...screenTime,
+        getStatus: withCrash(screenTime.getStatus),
+        applyPolicy: withCrash(screenTime.applyPolicy),
+        clearPolicy: withCrash(screenTime.clearPolicy),
+      },
+    },
+  };
+};
+
+export default createCrashingServices;
