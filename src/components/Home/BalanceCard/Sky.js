@@ -1,0 +1,50 @@
+import {StyleSheet, View} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import Icon from 'common/Icon/Icon';
+import useTheme from 'theme/useTheme';
+import useStyles from './styles';
+
+const STARS = [
+  {size: 13, position: {top: 28, right: '12%'}},
+  {size: 9, position: {top: 54, right: '23%'}},
+  {size: 12, position: {top: 84, right: '4%'}},
+  {size: 12, position: {bottom: 62, left: '10%'}},
+  {size: 9, position: {bottom: 52, left: '34%'}},
+];
+
+const Sky = ({isUnlocked}) => {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const [topColor, bottomColor] = isUnlocked
+    ? [colors.heroUnlockedTop, colors.heroUnlockedBottom]
+    : [colors.heroLockedTop, colors.heroLockedBottom];
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id="homeSky" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={topColor} />
+            <Stop offset="1" stopColor={bottomColor} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100" height="100" fill="url(#homeSky)" />
+      </Svg>
+      {STARS.map(({size, position}, index) => (
+        <Icon
+          key={index}
+          name="star-four-points"
+          size={size}
+          color="heroStar"
+          style={[styles.star, position]}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default Sky;
