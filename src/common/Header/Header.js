@@ -6,10 +6,12 @@ import useStyles from './styles';
 
 // `right` wraps to a second row before the title gets narrower than this.
 const MIN_TITLE_WIDTH = 96;
+const MAX_TITLE_SCALE = 1.5;
 
 const Header = ({title, onBack, onClose, right, children, style}) => {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
+  const titleScale = Math.min(fontScale, MAX_TITLE_SCALE);
 
   return (
     <View style={[styles.header, style]}>
@@ -27,12 +29,12 @@ const Header = ({title, onBack, onClose, right, children, style}) => {
           onPress={() => onClose()}
         />
       ) : null}
-      <View style={[styles.title, {flexBasis: MIN_TITLE_WIDTH * fontScale}]}>
+      <View style={[styles.title, {flexBasis: MIN_TITLE_WIDTH * titleScale}]}>
         {title ? (
           <TextHeading
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}>
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {title}
           </TextHeading>
         ) : null}
