@@ -1,3 +1,4 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 
@@ -8,9 +9,12 @@ from app.accounts.changes import listen_for_account_changes
 from app.api.body_limit import BodyLimitMiddleware
 from app.api.error_handlers import register_error_handlers
 from app.api.router import api_router
+from app.logging_config import configure_logging
 from app.services import Services
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+logger = logging.getLogger(__name__)
 
 
 def create_app(services_context: AbstractAsyncContextManager[Services]) -> FastAPI:
@@ -40,12 +44,15 @@ def create_app(services_context: AbstractAsyncContextManager[Services]) -> FastA
 
 
 def run_server(app_factory: str, host: str, port: int) -> None:
+    configure_logging()
+    logger.info("Starting the server on http://%s:%d", host, port)
     uvicorn.run(
         app_factory,
         factory=True,
         host=host,
         port=port,
-        # An access log would record client addresses and book queries.
+        # The access log, and the INFO line for each WebSocket, would record client addresses.
         access_log=False,
+        log_level=logging.WARNING,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )

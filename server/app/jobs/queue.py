@@ -29,10 +29,13 @@ def serialize_job(job: dict[str, Any]) -> bytes:
 
 def create_redis_client(settings: ProductionSettings) -> ArqRedis:
     """Create a client that connects on first use, so that the API starts during an outage."""
+    # redis-py 5 accepts a certificate for any host name by default.
+    tls_options = {"ssl_check_hostname": True} if settings.redis_url.startswith("rediss:") else {}
     connection_pool = ConnectionPool.from_url(
         settings.redis_url,
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
         socket_timeout=REDIS_TIMEOUT_SECONDS,
+        **tls_options,
     )
     return ArqRedis(
         connection_pool,
