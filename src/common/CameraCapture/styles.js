@@ -15,13 +15,21 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
     backgroundColor: colors.cameraControl,
     overflow: 'hidden',
   },
-  overlay: {
+  scrim: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
+    padding: spacing.md,
     backgroundColor: colors.cameraScrim,
+  },
+  overlay: {
+    width: '100%',
+    maxWidth: 264,
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.cameraBackground,
   },
   scanLine: {
     position: 'absolute',

@@ -1,5 +1,48 @@
+import {useSelector} from 'react-redux';
+import Header from 'common/Header/Header';
+import Pill from 'common/Pill/Pill';
 import Screen from 'common/Screen/Screen';
+import strings from 'localization/strings';
+import {selectSecondsPerPage} from 'store/settings/settingsSelectors';
+import Choices from './Choices';
+import QuestionCard from './QuestionCard';
+import QuizResult from './QuizResult';
+import useQuiz from './useQuiz';
 
-const Question = () => <Screen testID="Question" />;
+const Question = ({navigation, route}) => {
+  const secondsPerPage = useSelector(selectSecondsPerPage);
+  const {question, answer, finalOutcome, submitAnswer} = useQuiz(
+    route.params.question,
+    navigation.goBack,
+  );
+
+  if (finalOutcome) {
+    return <QuizResult outcome={finalOutcome} />;
+  }
+  return (
+    <Screen
+      // A new key scrolls the second question back to its start.
+      key={question.attemptNumber}
+      header={
+        <Header
+          title={strings.question.title}
+          onClose={navigation.goBack}
+          right={<Pill label={strings.question.formatReward(secondsPerPage)} />}
+        />
+      }>
+      <QuestionCard
+        question={question}
+        solution={
+          answer?.isCorrect ? question.choices[answer.chosenIndex] : null
+        }
+      />
+      <Choices
+        choices={question.choices}
+        answer={answer}
+        onChoose={submitAnswer}
+      />
+    </Screen>
+  );
+};
 
 export default Question;

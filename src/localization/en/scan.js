@@ -7,14 +7,14 @@ export default {
 
   chooseBook: 'Which book is this?',
   addBook: 'Add a book',
-  premium: 'Premium',
+  premiumRequired: 'Needs Premium',
   formatBookSelector: title => `Book: ${title}`,
 
   cooldownTitle: 'Enjoy the next page',
   formatCooldownHint: seconds =>
     `You can scan again in ${pluralize(seconds, 'second', 'seconds')}`,
   formatLimitMessage: resetTime =>
-    `What a day of reading! Scanning opens again ${resetTime}.`,
+    `What a day of reading! Scanning opens again at ${resetTime}.`,
 
   /** Shown under the message of the same code in errors.js. */
   rejectionTips: {

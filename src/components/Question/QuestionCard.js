@@ -1,0 +1,61 @@
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import useAnnouncement from 'common/Announcement/useAnnouncement';
+import Card from 'common/Card/Card';
+import Entrance from 'common/Entrance/Entrance';
+import Fox from 'common/Fox/Fox';
+import {TextCaption, TextSubheading} from 'common/Text/Text';
+import strings from 'localization/strings';
+import {selectCurrentBook} from 'store/books/booksSelectors';
+import {selectCompanionStage} from 'store/companion/companionSelectors';
+import ClozeSentence from './ClozeSentence';
+import RecallHint from './RecallHint';
+import useStyles from './styles';
+import useIsCompact from './useIsCompact';
+
+/** `solution` is the chosen word once it has proved correct, or null. */
+const QuestionCard = ({question, solution}) => {
+  const styles = useStyles();
+  const isCompact = useIsCompact();
+  const book = useSelector(selectCurrentBook);
+  const stage = useSelector(selectCompanionStage);
+  const isSecondAttempt = question.attemptNumber === 2;
+  useAnnouncement(isSecondAttempt ? strings.question.secondAttempt : null);
+
+  return (
+    <View>
+      <View style={styles.promptRow}>
+        <View accessible style={styles.prompt}>
+          <TextSubheading>
+            {strings.question.prompts[question.kind]}
+          </TextSubheading>
+          {isSecondAttempt ? (
+            <TextCaption color="accentText">
+              {strings.question.secondAttempt}
+            </TextCaption>
+          ) : (
+            <TextCaption>{strings.question.firstAttempt}</TextCaption>
+          )}
+        </View>
+        <Fox
+          stage={stage}
+          size={isCompact ? 72 : 116}
+          mood={solution ? 'happy' : 'idle'}
+          style={styles.fox}
+        />
+      </View>
+      <Entrance animation="slide" isEnabled={isSecondAttempt}>
+        <Card style={[styles.card, !isCompact && styles.regularCard]}>
+          {question.kind === 'cloze' ? (
+            <ClozeSentence sentence={question.sentence} solution={solution} />
+          ) : (
+            <RecallHint />
+          )}
+          <TextCaption numberOfLines={1}>{book?.title}</TextCaption>
+        </Card>
+      </Entrance>
+    </View>
+  );
+};
+
+export default QuestionCard;
