@@ -9,6 +9,8 @@ import {isCapitalized, isCapitalizedMidSentence} from '../words';
  * @property {string[]} forms The blank forms that the word satisfies.
  * @property {string} category Choices of one category are equally plausible.
  * @property {number} contextHintCount How many neighbors hint at the word.
+ * @property {string} [determiner] The kind of word that starts its phrase.
+ * @property {boolean} [isFrequent] Whether it is anyone's first guess.
  * @property {boolean} isInVocabulary Whether a dictionary confirms the spelling.
  *
  * @typedef {object} Language

@@ -11,16 +11,18 @@ const MAX_PREFERRED_WORD_COUNT = 32;
 // Bounds the search, which compares each answer with every noun.
 const MAX_ANSWER_COUNT = 30;
 // Above this rate, a sentence that looks correct is likely to be misread too.
-const MAX_ERROR_RATE = 0.04;
+const MAX_ERROR_RATE = 0.05;
 
 const COSTS = {
-  abstractAnswer: 5,
-  revealingContext: 3,
-  longSentence: 2,
-  partialSentence: 2,
-  uncertainStart: 3,
-  interrogativeSentence: 1.5,
-  maxRandom: 1,
+  abstractAnswer: 10,
+  uncategorizedAnswer: 3,
+  frequentAnswer: 5,
+  revealingContext: 5,
+  longSentence: 3,
+  partialSentence: 4,
+  uncertainStart: 4,
+  interrogativeSentence: 3,
+  maxRandom: 2,
 };
 
 const canBeAnswer = ({sentence, blankForm}) =>
@@ -32,8 +34,15 @@ const canBeAnswer = ({sentence, blankForm}) =>
   sentence.wordCount <= MAX_SENTENCE_WORD_COUNT;
 
 /** Low for an answer that a reader remembers and its sentence does not imply. */
-const getAnswerCost = ({sentence, category, contextHintCount}) =>
+const getAnswerCost = ({
+  sentence,
+  category,
+  contextHintCount,
+  isFrequent = false,
+}) =>
   COSTS.abstractAnswer * (category === 'abstract') +
+  COSTS.uncategorizedAnswer * (category === 'unknown') +
+  COSTS.frequentAnswer * isFrequent +
   COSTS.revealingContext * contextHintCount +
   COSTS.longSentence * (sentence.wordCount > MAX_PREFERRED_WORD_COUNT) +
   COSTS.partialSentence *

@@ -3,25 +3,34 @@ import {DISTRACTOR_COUNT} from '../constants';
 import {isCapitalized} from '../words';
 
 const COSTS = {
-  otherCategory: 3,
-  otherPreviousWord: 1,
-  otherNextWord: 0.5,
-  misreadSentence: 1.5,
+  otherCategory: 4,
+  unknownCategory: 2,
+  otherPreviousWord: 4,
+  otherDeterminer: 4,
+  infrequentWord: 2,
+  singleOccurrence: 1,
+  misreadSentence: 1,
   unverifiedSpelling: 1,
 };
 
-const haveSameNextWord = ({next}, {next: otherNext}) =>
-  next.normalized === otherNext.normalized ||
-  (!next.isWord && !otherNext.isWord);
+const getCategoryCost = (category, otherCategory) => {
+  if (category === 'unknown' || otherCategory === 'unknown') {
+    return COSTS.unknownCategory;
+  }
+  return category === otherCategory ? 0 : COSTS.otherCategory;
+};
 
 /** How easily `noun` is ruled out for the blank of `answer` without the page. */
 export const getDistractorCost = (noun, answer) =>
-  COSTS.otherCategory * (noun.category !== answer.category) +
+  getCategoryCost(noun.category, answer.category) +
   COSTS.otherPreviousWord *
     (noun.token.previous.normalized !== answer.token.previous.normalized) +
-  COSTS.otherNextWord * !haveSameNextWord(noun.token, answer.token) +
+  COSTS.otherDeterminer * (noun.determiner !== answer.determiner) +
+  COSTS.infrequentWord * !noun.isFrequent +
+  COSTS.singleOccurrence * (noun.occurrenceCount === 1) +
   COSTS.misreadSentence * noun.sentence.hasError +
-  COSTS.unverifiedSpelling * (!noun.isInVocabulary && noun.occurrenceCount < 2);
+  COSTS.unverifiedSpelling *
+    (!noun.isInVocabulary && noun.occurrenceCount === 1);
 
 const fitsBlank = (noun, answer) =>
   noun.forms.includes(answer.blankForm) &&

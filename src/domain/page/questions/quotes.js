@@ -6,7 +6,7 @@ const OPENING_MARKS = {'”': '“', '“': '„', '»': '«', '«': '»', '’'
 const QUOTATION_MARK_PATTERN = /["“”„«»]|(?<![a-z])‘|(?<=[,.!?…])’/gi;
 
 const isOpeningMark = ({0: mark, index, input}) => {
-  const followsSpace = index === 0 || /[ (—]/.test(input[index - 1]);
+  const followsSpace = index === 0 || /[ (—…]/.test(input[index - 1]);
   const precedesText = /[^ ,.;]/.test(input.charAt(index + 1));
   return followsSpace && (precedesText || mark === '«');
 };

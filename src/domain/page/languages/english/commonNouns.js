@@ -1,5 +1,6 @@
 import {
   DETERMINERS,
+  FREQUENT_NOUNS,
   IDIOMS,
   IRREGULAR_PLURALS,
   MASS_NOUNS,
@@ -18,8 +19,14 @@ const isPlural = word =>
 
 const isGerund = word => /[aeiouy].*ing$/.test(word) && !NOUNS_IN_ING.has(word);
 
-const isDeterminer = ({normalized}) =>
-  DETERMINERS.has(normalized) || normalized.endsWith("'s");
+const isPossessive = ({normalized}) =>
+  /^(?:my|your|his|her|its|our|their|.*'s)$/.test(normalized);
+
+const isDeterminer = token =>
+  DETERMINERS.has(token.normalized) || isPossessive(token);
+
+const endsCompound = ({previous}, getTag) =>
+  getTag(previous) === 'NOUN' && !isPossessive(previous);
 
 /** Returns the token before the noun and its modifiers. */
 const skipModifiers = (token, getTag) => {
@@ -61,18 +68,23 @@ const isInIdiom = (token, phraseStart) => {
   const governor = isDeterminer(phraseStart)
     ? phraseStart.previous
     : phraseStart;
-  return IDIOMS.has(`${governor.normalized} ${token.normalized}`);
+  const isSimile = ['as', 'like'].includes(governor.normalized);
+  return isSimile || IDIOMS.has(`${governor.normalized} ${token.normalized}`);
 };
 
+// Any noun can follow "the", fewer follow "a" or "her", and fewer an adjective.
 const countContextHints = ({previous, next}) =>
-  Number(!DETERMINERS.has(previous.normalized)) +
-  Number(next.isWord && !UNINFORMATIVE_WORDS.has(next.normalized));
+  [
+    previous.normalized !== 'the',
+    !DETERMINERS.has(previous.normalized),
+    next.isWord && !UNINFORMATIVE_WORDS.has(next.normalized),
+    next.normalized === 'of',
+  ].filter(Boolean).length;
 
 export const parseCommonNoun = (token, getTag) => {
   const word = token.normalized;
   if (
     getTag(token) !== 'NOUN' ||
-    getTag(token.next) === 'NOUN' ||
     VAGUE_NOUNS.has(word) ||
     VAGUE_NOUNS.has(word.replace(/s$/, '')) ||
     isGerund(word) ||
@@ -83,15 +95,24 @@ export const parseCommonNoun = (token, getTag) => {
   const forms = getForms(word);
   const phraseStart = skipModifiers(token, getTag);
   const blankForm = getBlankForm(token, forms, phraseStart);
-  if (!blankForm) {
+  const category = getNounCategory(word);
+  const isHeadNoun = blankForm !== null && getTag(token.next) !== 'NOUN';
+  // Outside a noun phrase, the tagger's noun is often a verb or an adjective.
+  if (!isHeadNoun && category === 'unknown') {
     return null;
   }
-  const isInCompound =
-    getTag(token.previous) === 'NOUN' && !isDeterminer(token.previous);
+  const isFairAnswer =
+    isHeadNoun &&
+    !endsCompound(token, getTag) &&
+    !isInIdiom(token, phraseStart);
   return {
     forms,
-    blankForm: isInCompound || isInIdiom(token, phraseStart) ? null : blankForm,
-    category: getNounCategory(word),
+    blankForm: isFairAnswer ? blankForm : null,
+    category,
+    determiner: isPossessive(phraseStart)
+      ? 'possessive'
+      : phraseStart.normalized,
     contextHintCount: countContextHints(token),
+    isFrequent: FREQUENT_NOUNS.has(word),
   };
 };

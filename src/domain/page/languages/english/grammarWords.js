@@ -59,7 +59,16 @@ export const VAGUE_NOUNS = createWordSet(`
   sense reason purpose result effect extent degree addition midst meantime
   today tomorrow yesterday tonight morning evening afternoon night hour day
   week month year yard inch inches mile quarter direction distance person
-  subject question doubt sight
+  subject question doubt sight little single fourth fifth round right reverse
+`);
+
+/** Nouns so frequent in prose that they are anyone's first guess. */
+export const FREQUENT_NOUNS = createWordSet(`
+  brother chair child children church corner country daughter doctor earth
+  family father fingers floor friend friends garden ground hands heart house
+  husband kitchen letter light money mother mouth people pocket river school
+  shoulder shoulders sister stairs story street table trees village voice
+  walls water window woman women words world
 `);
 
 /** Word pairs in which the second word can be guessed from the first. */

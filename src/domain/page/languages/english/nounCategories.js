@@ -36,37 +36,67 @@ const CATEGORIES = createWordMap({
     airport alley apartment attic avenue bakery bank basement bathroom beach
     bedroom border bridge building cabin camp capital castle cellar chamber
     chapel church city cliff coast college colony corner corridor cottage
-    country courtyard desert district factory farm farmhouse field forest
-    fortress garage garden ground hall hallway harbor harbour hill home
-    hospital hotel house island jungle kingdom kitchen lake land library
-    market marsh meadow mountain museum ocean office orchard palace pantry
-    parlor parlour passage path porch prison province region restaurant river
-    road room school shore square stable station store stream street studio
-    temple theater theatre tower town valley village woods world`,
+    country courtyard desert district doorway factory farm farmhouse field
+    forest fortress garage garden ground hall hallway harbor harbour hill home
+    horizon hospital hotel house island jungle kingdom kitchen lake land
+    library market marsh meadow mountain museum ocean office orchard palace
+    pantry parlor parlour passage path platform porch prison province region
+    restaurant river road room school shop shore square stable station store
+    stream street studio temple theater theatre tower town valley village
+    woods world`,
+  object: `
+    airplane altar anchor apple apron armchair armor armour arrow badge
+    balloon banana bandage banner barge barrel basin basket battery bead bean
+    bell belt bench berry bicycle biscuit blade blanket blood blossom board
+    boat bonnet book boot bottle bough boulder bowl box bracelet branch brandy
+    bread brick bridle broom brush bucket buckle bullet bundle bush butter
+    button cabinet cable cake camera candle cannon canoe canvas card cargo
+    carpet carriage carrot cart ceiling chain chair chart cheese chimney
+    chocolate cigar cigarette cloak clock cloth clothes cloud coat coffee
+    coffin coin collar compass computer costume couch cradle crate cream crown
+    cupboard curtain cushion dagger diamond diary dish door drawer dress
+    engine envelope feather fence ferry fireplace flag flame flask floor flour
+    flower fountain frock fruit garment gate glass glove gown grass gravel
+    guitar hammer handkerchief handle harness hearth hedge helmet honey jacket
+    jewel kettle knife knives label ladder lamp lantern laptop leaves ledger
+    lemon letter machine magazine mask mattress medal mirror money necklace
+    needle newspaper note notebook onion orange overcoat package painting
+    paper parcel pearl pebble pencil phone photo photograph piano picture
+    pillar pillow pipe pistol plane plank plant plate pocket pole portrait
+    potato purse radio revolver ribbon rifle ring robe rock roof root rope
+    rose saddle sail sandwich sauce sausage scarf screen seed shawl sheet
+    shelf shell shelves shield ship shirt shoe shovel skirt sleeve slipper
+    smoke sofa spade spear spectacles spoon stair staircase star statue stick
+    stocking stone stool stove strap straw string sugar suitcase sweater sword
+    table teapot telegram telephone telescope television tent thread throne
+    ticket tobacco tool torch towel train tray treasure tree trousers truck
+    trunk umbrella uniform vessel violin wagon waistcoat wall wallet wardrobe
+    watch water wave weapon wheel whistle window wreath`,
   abstract: `
-    account advantage advice affair agony anger answer anxiety approach
-    aspect attack attempt attitude autumn beauty beginning behavior behaviour
-    belief benefit birth business care career cause century chance change
+    account advantage advice affair agony anger answer anxiety approach aspect
+    attack attempt attitude autumn beauty beginning behavior behaviour belief
+    benefit birth burst business care career cause century chance change
     character charge charm choice claim color colour comfort concern conduct
-    contempt contrast control courage crisis custom danger death decade
-    delay delight demand depth design desire despair detail difficulty
-    disgust dream duty effort energy error escape esteem event excuse
-    failure faith fancy fashion fault favor favour fear feature feeling figure
-    folly force form fortune future glance glimpse glory grace grief growth
-    habit haste health heaven height history honor honour hope horror humor
-    humour hurry idea impulse inquiry interest interval issue justice
-    knowledge labor labour leave length level liberty life limit lives look
-    measure memory mercy merit method mind mistake motive mystery name nature
-    need notice object offer pain panic pause peace period phase plan pleasure
-    policy power practice praise pressure pride principle problem process
-    progress promise proof prospect range regret relief remark reply report
-    request return right risk rule safety scale scene scheme search season
-    secret series service shame shape share shock sign skill sorrow soul sound
-    source space speed spirit spring stage start state strength struggle
-    study style success summer support surprise sympathy system talent taste
-    temper term terror theory thought touch triumph trouble trust truth value
-    victory view virtue visit wealth weight welfare width winter wish wonder
-    word work worth youth`,
+    contempt contrast control courage crisis culture custom danger darkness
+    death decade delay delight demand depth design desire despair detail
+    difficulty disgust dispute dream duty effort energy error escape esteem
+    event excuse failure faith fancy fashion fault favor favour fear feature
+    feeling figure folly force form fortune future genius glance glimpse glory
+    grace grief growth habit haste health heaven height history honor honour
+    hope horror humor humour hurry idea impulse inquiry interest interval
+    issue justice knowledge labor labour laugh leave length level liberty life
+    limit lives look meaning measure memory mercy merit method mind mistake
+    mood motive murmur mystery name nature need notice object offer origin
+    pain panic pause peace period phase plan pleasure policy power practice
+    praise pressure pride principle problem process progress promise proof
+    prospect range regret relief remark reply report request return rhythm
+    right risk rule safety scale scene scheme search season secret series
+    service shame shape share shock sign silence skill smile sorrow soul sound
+    source space speech speed spirit spring stage start state story strength
+    struggle study style success summer support surprise sympathy system
+    talent task taste temper term terror theory thought topic touch triumph
+    trouble trust truth value victory view virtue visit wealth weight welfare
+    whisper width winter wish wonder word work worth youth`,
 });
 
 const PERSON_SUFFIX_PATTERN = /(?:m[ae]n|[^s]{3}ist|ician|smith|keeper)$/;
@@ -80,7 +110,7 @@ const getSingularCandidates = word => [
   word.replace(/ies$/, 'y'),
 ];
 
-/** Nouns that are not listed and have no telling suffix count as objects. */
+/** Returns a key of CATEGORIES, or 'unknown'. */
 export const getNounCategory = word => {
   const candidates = getSingularCandidates(word);
   const listedWord = candidates.find(candidate => CATEGORIES.has(candidate));
@@ -92,5 +122,5 @@ export const getNounCategory = word => {
   }
   return candidates.some(candidate => ABSTRACT_SUFFIX_PATTERN.test(candidate))
     ? 'abstract'
-    : 'object';
+    : 'unknown';
 };
