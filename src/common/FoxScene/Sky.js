@@ -1,0 +1,30 @@
+import {useId} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import useTheme from 'theme/useTheme';
+
+/** Fills its parent with the gradient behind a FoxScene. */
+const Sky = () => {
+  const {colors} = useTheme();
+  const gradientId = useId();
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.heroUnlockedTop} />
+            <Stop offset="1" stopColor={colors.heroUnlockedBottom} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+};
+
+export default Sky;

@@ -1,0 +1,8 @@
+import {useWindowDimensions} from 'react-native';
+
+const MIN_REGULAR_HEIGHT = 700;
+
+const useIsCompactHeight = () =>
+  useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+
+export default useIsCompactHeight;
