@@ -1,5 +1,86 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import Button from 'common/Button/Button';
+import Introduction from 'common/IllustratedScreen/Introduction';
+import useIsCompactHeight from 'common/IllustratedScreen/useIsCompactHeight';
 import Screen from 'common/Screen/Screen';
+import SignInButton from 'common/SignInButton/SignInButton';
+import SignInProblem from 'common/SignInProblem/SignInProblem';
+import useAsyncAction from 'hooks/useAsyncAction';
+import strings from 'localization/strings';
+import {ROUTE_EMAIL_ENTRY} from 'navigation/routes';
+import {selectIsOnline} from 'store/app/appSelectors';
+import {signInWithProvider} from 'store/auth/authThunks';
+import {selectHasBlockedSet} from 'store/settings/settingsSelectors';
+import LegalLinks from './LegalLinks';
+import SignedOutOverride from './SignedOutOverride';
+import styles from './styles';
+import WelcomeHero from './WelcomeHero';
 
-const Welcome = () => <Screen testID="Welcome" />;
+const PROVIDERS = ['apple', 'google'];
+
+const Welcome = ({navigation}) => {
+  const dispatch = useDispatch();
+  const isOnline = useSelector(selectIsOnline);
+  const hasBlockedSet = useSelector(selectHasBlockedSet);
+  const isCompactHeight = useIsCompactHeight();
+  const [lastProvider, setLastProvider] = useState(null);
+  const [error, setError] = useState(null);
+
+  const [signIn, isPending] = useAsyncAction(provider => {
+    setError(null);
+    setLastProvider(provider);
+    return dispatch(signInWithProvider(provider));
+  }, setError);
+
+  const openEmailEntry = () => {
+    setError(null);
+    navigation.navigate(ROUTE_EMAIL_ENTRY);
+  };
+
+  // SignInProblem takes the space of the explanation.
+  const explanation = isOnline && !error ? strings.auth.explanation : null;
+
+  return (
+    <Screen
+      hasPadding={false}
+      edges={['bottom']}
+      statusBarStyle="light-content">
+      <WelcomeHero />
+      <View style={[styles.content, isCompactHeight && styles.compactContent]}>
+        <Introduction
+          title={strings.auth.promise}
+          message={hasBlockedSet ? strings.auth.blockingContinues : explanation}
+        />
+        <View style={isCompactHeight ? styles.compactActions : styles.actions}>
+          <SignInProblem error={error} />
+          {PROVIDERS.map(provider => (
+            <SignInButton
+              key={provider}
+              provider={provider}
+              isCompact={isCompactHeight}
+              isLoading={isPending && provider === lastProvider}
+              disabled={!isOnline || (isPending && provider !== lastProvider)}
+              onPress={() => signIn(provider)}
+            />
+          ))}
+          <Button
+            variant="secondary"
+            icon="email-outline"
+            label={strings.auth.continueWithEmail}
+            isCompact={isCompactHeight}
+            disabled={!isOnline || isPending}
+            onPress={openEmailEntry}
+          />
+        </View>
+      </View>
+      <View style={styles.links}>
+        {hasBlockedSet ? <SignedOutOverride /> : null}
+        <LegalLinks />
+      </View>
+    </Screen>
+  );
+};
 
 export default Welcome;
