@@ -12,4 +12,44 @@ const formatSummary = ({applicationCount, categoryCount, webDomainCount}) => {
   return parts.filter(Boolean).join(', ') || 'No apps';
 };
 
-export default {formatApps, formatSummary};
+export default {
+  formatApps,
+  formatSummary,
+
+  pickerTitle: 'Apps to lock',
+  searchLabel: 'Search apps',
+  searchPlaceholder: 'App name',
+  clearSearch: 'Clear search',
+  categories: {
+    social: 'Social',
+    video: 'Video',
+    game: 'Games',
+    news: 'News',
+    audio: 'Music and audio',
+    image: 'Photos',
+    maps: 'Maps and travel',
+    productivity: 'Productivity',
+    other: 'Other apps',
+  },
+  formatGroupCount: (selectedCount, appCount) =>
+    selectedCount > 0
+      ? `${selectedCount} of ${formatApps(appCount)}`
+      : formatApps(appCount),
+  wholeCategory: 'All, and any you install later',
+  formatSelectedCount: count => `${formatApps(count)} selected`,
+  selectionRequired: 'Choose at least one app',
+  lockedByStrictMode: 'Kept by Strict Mode',
+  strictModeTitle: 'Strict Mode is on',
+  formatStrictModeMessage: time =>
+    `You can add apps, but not remove them until ${time}.`,
+  loadFailedTitle: "Couldn't list your apps",
+  loadFailedMessage: 'Nothing has changed. Please try again.',
+  noAppsTitle: 'No apps to lock yet',
+  noAppsMessage: 'Apps that you install will show up here.',
+  noResultsTitle: 'No app by that name',
+  protectedApps: 'Phone, Settings and emergency apps always stay open.',
+  discardTitle: 'Discard your changes?',
+  discardMessage: "The apps you chose haven't been saved.",
+  discard: 'Discard changes',
+  keepEditing: 'Keep editing',
+};

@@ -1,0 +1,32 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import ConfirmationSheet from 'common/ConfirmationSheet/ConfirmationSheet';
+import strings from 'localization/strings';
+
+/** Asks before the screen is left while `hasChanges`. */
+const DiscardConfirmation = ({hasChanges}) => {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
+
+  const discardChanges = () => {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  };
+
+  return (
+    <ConfirmationSheet
+      isDestructive
+      isVisible={blockedAction !== null}
+      icon="playlist-remove"
+      title={strings.blockedSet.discardTitle}
+      message={strings.blockedSet.discardMessage}
+      confirmLabel={strings.blockedSet.discard}
+      cancelLabel={strings.blockedSet.keepEditing}
+      onConfirm={discardChanges}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+};
+
+export default DiscardConfirmation;
