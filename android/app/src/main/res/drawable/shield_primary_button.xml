@@ -1,0 +1,4 @@
+<ripple xmlns:android="http://schemas.android.com/apk/res/android"
+    android:color="@color/shield_ripple">
+    <item android:drawable="@drawable/shield_pill" />
+</ripple>
