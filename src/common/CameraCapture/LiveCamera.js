@@ -52,6 +52,7 @@ const LiveCamera = ({
         />
       }>
       <Viewfinder
+        isBusy={isBusy}
         overlay={isBusy ? <BusyIndicator message={busyMessage} /> : overlay}>
         <camera.CameraView
           ref={cameraRef}

@@ -9,8 +9,7 @@ import {selectIsStrictModeActive} from 'store/strictMode/strictModeSelectors';
 import BalanceCard from './BalanceCard/BalanceCard';
 import BookCard from './BookCard';
 import Confetti from './Celebration/Confetti';
-import GoalRibbon from './Celebration/GoalRibbon';
-import useCelebration from './Celebration/useCelebration';
+import useCelebration, {isMilestone} from './Celebration/useCelebration';
 import EnforcementBanner from './EnforcementBanner';
 import HomeHeader from './HomeHeader';
 import OverrideLink from './OverrideLink';
@@ -24,11 +23,10 @@ const Home = ({navigation}) => {
   const lastCredit = useSelector(selectLastCredit);
   const isStrictModeActive = useSelector(selectIsStrictModeActive);
   const celebratedCredit = useCelebration();
-  const {hasReachedGoal, hasReachedStage} = celebratedCredit ?? {};
+  const hasReachedGoal = Boolean(celebratedCredit?.hasReachedGoal);
 
   const footer = (
     <>
-      {hasReachedGoal ? <GoalRibbon /> : null}
       <Button
         icon="line-scan"
         label={lastCredit ? strings.home.scanNextPage : strings.home.scanPage}
@@ -44,12 +42,12 @@ const Home = ({navigation}) => {
         <EnforcementBanner />
         <BalanceCard credit={celebratedCredit} />
         <View style={styles.stats}>
-          <TodayCard />
-          <StreakCard />
+          <TodayCard isHighlighted={hasReachedGoal} />
+          <StreakCard isHighlighted={hasReachedGoal} />
         </View>
         <BookCard />
       </Screen>
-      {hasReachedGoal || hasReachedStage ? <Confetti /> : null}
+      {isMilestone(celebratedCredit) ? <Confetti /> : null}
     </View>
   );
 };

@@ -11,7 +11,7 @@ import useStyles from './styles';
 
 const FLAME_COUNT = 7;
 
-const StreakCard = () => {
+const StreakCard = ({isHighlighted}) => {
   const styles = useStyles();
   const streakLength = useSelector(selectCurrentStreak);
   const dailyStats = useSelector(state =>
@@ -20,6 +20,7 @@ const StreakCard = () => {
 
   return (
     <StatCard
+      isHighlighted={isHighlighted}
       title={strings.home.streak}
       value={streakLength}
       unit={strings.home.formatStreakUnit(streakLength)}>

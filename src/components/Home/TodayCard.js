@@ -5,11 +5,12 @@ import strings from 'localization/strings';
 import {selectTodayStats} from 'store/progress/progressSelectors';
 import StatCard from './StatCard';
 
-const TodayCard = () => {
+const TodayCard = ({isHighlighted}) => {
   const {pageCount, goalPages, isGoalMet} = useSelector(selectTodayStats);
 
   return (
     <StatCard
+      isHighlighted={isHighlighted}
       title={strings.home.today}
       badge={
         isGoalMet ? (

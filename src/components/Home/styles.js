@@ -1,6 +1,6 @@
 import createThemedStyles from 'theme/createThemedStyles';
 
-export default createThemedStyles(({sizes, spacing}) => ({
+export default createThemedStyles(({colors, sizes, spacing}) => ({
   fill: {flex: 1},
   wordmark: {fontSize: 24, lineHeight: 32},
   spreadRow: {
@@ -10,7 +10,12 @@ export default createThemedStyles(({sizes, spacing}) => ({
   },
 
   stats: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  statCell: {flexGrow: 1},
   statCard: {flexGrow: 1, paddingBottom: spacing.md},
+  highlightedCard: {
+    borderColor: colors.positive,
+    backgroundColor: colors.positiveSurface,
+  },
   statValue: {
     flexGrow: 1,
     flexDirection: 'row',

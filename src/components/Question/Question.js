@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Header from 'common/Header/Header';
 import Pill from 'common/Pill/Pill';
@@ -9,11 +10,15 @@ import QuestionCard from './QuestionCard';
 import QuizResult from './QuizResult';
 import useQuiz from './useQuiz';
 
+// In a narrower window the reward would wrap the title.
+const MIN_REWARD_WINDOW_WIDTH = 380;
+
 const Question = ({navigation, route}) => {
+  const {width, fontScale} = useWindowDimensions();
+  const hasRewardPill = width / fontScale >= MIN_REWARD_WINDOW_WIDTH;
   const secondsPerPage = useSelector(selectSecondsPerPage);
   const {question, answer, finalOutcome, submitAnswer} = useQuiz(
     route.params.question,
-    navigation.goBack,
   );
 
   if (finalOutcome) {
@@ -27,7 +32,11 @@ const Question = ({navigation, route}) => {
         <Header
           title={strings.question.title}
           onClose={navigation.goBack}
-          right={<Pill label={strings.question.formatReward(secondsPerPage)} />}
+          right={
+            hasRewardPill ? (
+              <Pill label={strings.question.formatReward(secondsPerPage)} />
+            ) : null
+          }
         />
       }>
       <QuestionCard

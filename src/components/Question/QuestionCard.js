@@ -23,7 +23,7 @@ const QuestionCard = ({question, solution}) => {
   useAnnouncement(isSecondAttempt ? strings.question.secondAttempt : null);
 
   return (
-    <View>
+    <View style={styles.grow}>
       <View style={styles.promptRow}>
         <View accessible style={styles.prompt}>
           <TextSubheading>
@@ -44,7 +44,10 @@ const QuestionCard = ({question, solution}) => {
           style={styles.fox}
         />
       </View>
-      <Entrance animation="slide" isEnabled={isSecondAttempt}>
+      <Entrance
+        animation="slide"
+        isEnabled={isSecondAttempt}
+        style={styles.grow}>
         <Card style={[styles.card, !isCompact && styles.regularCard]}>
           {question.kind === 'cloze' ? (
             <ClozeSentence sentence={question.sentence} solution={solution} />

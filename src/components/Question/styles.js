@@ -8,8 +8,9 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
   promptRow: {flexDirection: 'row', alignItems: 'flex-end', zIndex: 1},
   prompt: {flex: 1, paddingBottom: spacing.md},
   fox: {transform: [{translateY: '7%'}]},
-  card: {gap: spacing.sm},
-  regularCard: {padding: spacing.xxl},
+  grow: {flexGrow: 1},
+  card: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
+  regularCard: {marginBottom: spacing.md, padding: spacing.xxl},
 
   words: {maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap'},
   word: {flexShrink: 1},
@@ -18,7 +19,7 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
     minWidth: 76,
     alignItems: 'center',
     justifyContent: 'center',
-    marginVertical: BLANK_INSET,
+    marginTop: BLANK_INSET,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.sm,
     borderBottomWidth: UNDERLINE_WIDTH,
@@ -33,7 +34,7 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
   blankText: {
     flexShrink: 0,
     marginTop: -BLANK_INSET,
-    marginBottom: -BLANK_INSET - UNDERLINE_WIDTH,
+    marginBottom: -UNDERLINE_WIDTH,
   },
 
   paragraph: {gap: spacing.xs, paddingVertical: spacing.xs},
@@ -48,7 +49,6 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.md,
-    marginTop: 'auto',
   },
   listCell: {width: '100%'},
   // Two to a row, unless a word needs the row to itself.

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -5,6 +6,7 @@ import showToast from 'common/Toast/showToast';
 import useAsyncAction from 'hooks/useAsyncAction';
 import useServices from 'hooks/useServices';
 import strings from 'localization/strings';
+import {ROUTE_HOME} from 'navigation/routes';
 import {answerQuestion} from 'store/scan/scanThunks';
 
 /** How long the chosen answer shows as correct or incorrect. */
@@ -12,10 +14,11 @@ export const FEEDBACK_DURATION_MS = 900;
 
 /**
  * Runs the attempts of one scan. `answer` is set while its feedback shows.
- * `finalOutcome` becomes 'failed' or 'alreadyAnswered'; a credit calls `onCredited`.
+ * `finalOutcome` becomes 'failed' or 'alreadyAnswered'; a credit returns to Home.
  */
-const useQuiz = (firstQuestion, onCredited) => {
+const useQuiz = firstQuestion => {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const {haptics} = useServices();
   const [question, setQuestion] = useState(firstQuestion);
   const [answer, setAnswer] = useState(null);
@@ -49,7 +52,7 @@ const useQuiz = (firstQuestion, onCredited) => {
     }
     const endFeedback = () => {
       if (answer.isCorrect) {
-        onCredited();
+        navigation.popTo(ROUTE_HOME);
       } else if (answer.nextQuestion) {
         setQuestion(answer.nextQuestion);
         setAnswer(null);
@@ -59,7 +62,7 @@ const useQuiz = (firstQuestion, onCredited) => {
     };
     const timeoutId = setTimeout(endFeedback, FEEDBACK_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [answer, onCredited]);
+  }, [answer, navigation]);
 
   return {question, answer, finalOutcome, submitAnswer};
 };

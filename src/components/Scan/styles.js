@@ -1,7 +1,5 @@
 import createThemedStyles from 'theme/createThemedStyles';
 
-export const RING_SIZE = 88;
-
 export default createThemedStyles(({colors, radius, sizes, spacing}) => ({
   selector: {
     maxWidth: '100%',
@@ -17,13 +15,5 @@ export default createThemedStyles(({colors, radius, sizes, spacing}) => ({
   pressed: {opacity: 0.7},
 
   cooldown: {alignItems: 'center', gap: spacing.xs},
-  ring: {
-    width: RING_SIZE,
-    height: RING_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.xs,
-  },
-  // A circle's stroke starts at three o'clock.
-  arc: {position: 'absolute', transform: [{rotate: '-90deg'}]},
+  ring: {marginBottom: spacing.xs},
 }));

@@ -12,7 +12,7 @@ export default {
 
   cooldownTitle: 'Enjoy the next page',
   formatCooldownHint: seconds =>
-    `You can scan again in ${pluralize(seconds, 'second', 'seconds')}`,
+    `Scan again in ${pluralize(seconds, 'second', 'seconds')}`,
   formatLimitMessage: resetTime =>
     `What a day of reading! Scanning opens again at ${resetTime}.`,
 

@@ -13,16 +13,20 @@ import useCountUp from './useCountUp';
 const CHARACTER_WIDTH_RATIO = 0.6;
 // The screen's margin and the card's padding, on both sides.
 const HORIZONTAL_INSET = 4 * spacing.xl;
+const MAX_FONT_SCALE = 1.15;
 
-const getFittingFontSize = (text, windowWidth) =>
-  Math.min(
+const getFittingFontSize = (text, {width, fontScale}) => {
+  const relativeTextWidth =
+    text.length * CHARACTER_WIDTH_RATIO * Math.min(fontScale, MAX_FONT_SCALE);
+  return Math.min(
     typography.balance.fontSize,
-    (windowWidth - HORIZONTAL_INSET) / (text.length * CHARACTER_WIDTH_RATIO),
+    (width - HORIZONTAL_INSET) / relativeTextWidth,
   );
+};
 
 /** The lock state and the balance. Counts up the last `earnedSeconds` on mount. */
 const Balance = ({lockState, earnedSeconds}) => {
-  const {width} = useWindowDimensions();
+  const windowDimensions = useWindowDimensions();
   const balanceSeconds = useSelector(selectBalanceSeconds);
   const previousSeconds = Math.max(0, balanceSeconds - earnedSeconds);
   const displayedSeconds = useCountUp(previousSeconds, balanceSeconds);
@@ -31,7 +35,7 @@ const Balance = ({lockState, earnedSeconds}) => {
   const isAboutToUnlock = lockState === 'unlocked' && displayedSeconds === 0;
   const fontSize = getFittingFontSize(
     strings.time.formatCountdown(balanceSeconds),
-    width,
+    windowDimensions,
   );
 
   return (
@@ -44,7 +48,8 @@ const Balance = ({lockState, earnedSeconds}) => {
         <TextBalance
           role="heading"
           aria-label={strings.home.formatBalanceLabel(balanceSeconds)}
-          adjustsFontSizeToFit
+          color="onHero"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           numberOfLines={1}
           style={{fontSize}}>
           {strings.time.formatCountdown(displayedSeconds)}

@@ -1,6 +1,7 @@
 import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import StageRibbon from '../Celebration/StageRibbon';
+import Milestones from '../Celebration/Milestones';
+import {isMilestone} from '../Celebration/useCelebration';
 import Balance from './Balance';
 import BalanceCaption from './BalanceCaption';
 import CompanionButton from './CompanionButton';
@@ -11,16 +12,19 @@ import StageProgress from './StageProgress';
 import useStyles from './styles';
 
 const MAX_FOX_SIZE = 176;
+const FOX_WIDTH_RATIO = 0.43;
+const FOX_HEIGHT_RATIO = 0.2;
+
+const getFoxSize = ({width, height}) =>
+  Math.round(
+    Math.min(width * FOX_WIDTH_RATIO, height * FOX_HEIGHT_RATIO, MAX_FOX_SIZE),
+  );
 
 /** `credit` is the credit whose animation is playing, or null. */
 const BalanceCard = ({credit}) => {
   const styles = useStyles();
   const lockState = useSelector(selectDisplayedLockState);
-  const {width, height} = useWindowDimensions();
-  const foxSize = Math.round(
-    Math.min(width * 0.43, height * 0.2, MAX_FOX_SIZE),
-  );
-  const hasReachedStage = Boolean(credit?.hasReachedStage);
+  const foxSize = getFoxSize(useWindowDimensions());
 
   return (
     <View style={styles.card}>
@@ -28,7 +32,7 @@ const BalanceCard = ({credit}) => {
         <Sky
           isUnlocked={lockState === 'unlocked' || lockState === 'override'}
         />
-        <Landscape foxSize={foxSize} hasRays={hasReachedStage} />
+        <Landscape foxSize={foxSize} hasRays={credit?.hasReachedStage} />
         <Balance
           key={credit?.scanId}
           lockState={lockState}
@@ -40,7 +44,11 @@ const BalanceCard = ({credit}) => {
         </View>
       </View>
       <View style={styles.footer}>
-        {hasReachedStage ? <StageRibbon /> : <StageProgress />}
+        {isMilestone(credit) ? (
+          <Milestones credit={credit} />
+        ) : (
+          <StageProgress />
+        )}
       </View>
     </View>
   );

@@ -1,20 +1,28 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import Icon from 'common/Icon/Icon';
 import useTheme from 'theme/useTheme';
 import useStyles from './styles';
 
-const STARS = [
+const UPPER_STARS = [
   {size: 13, position: {top: 28, right: '12%'}},
   {size: 9, position: {top: 54, right: '23%'}},
   {size: 12, position: {top: 84, right: '4%'}},
-  {size: 12, position: {bottom: 62, left: '10%'}},
-  {size: 9, position: {bottom: 52, left: '34%'}},
 ];
+const ALL_STARS = [
+  ...UPPER_STARS,
+  {size: 12, position: {bottom: 62, left: '10%'}},
+  {size: 9, position: {bottom: 74, left: '34%'}},
+];
+const MIN_TALL_WINDOW_HEIGHT = 780;
 
 const Sky = ({isUnlocked}) => {
   const {colors} = useTheme();
   const styles = useStyles();
+  const {height, fontScale} = useWindowDimensions();
+  // On a short card, or at a large text size, the caption covers the lower stars.
+  const stars =
+    height / fontScale >= MIN_TALL_WINDOW_HEIGHT ? ALL_STARS : UPPER_STARS;
   const [topColor, bottomColor] = isUnlocked
     ? [colors.heroUnlockedTop, colors.heroUnlockedBottom]
     : [colors.heroLockedTop, colors.heroLockedBottom];
@@ -34,7 +42,7 @@ const Sky = ({isUnlocked}) => {
         </Defs>
         <Rect width="100" height="100" fill="url(#homeSky)" />
       </Svg>
-      {STARS.map(({size, position}, index) => (
+      {stars.map(({size, position}, index) => (
         <Icon
           key={index}
           name="star-four-points"

@@ -1,17 +1,9 @@
 import createThemedStyles from 'theme/createThemedStyles';
 
 export default createThemedStyles(({radius, spacing}) => ({
-  ribbon: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.card,
-  },
-  ribbonText: {flexShrink: 1},
+  milestones: {alignItems: 'center'},
+  milestone: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  milestoneText: {flexShrink: 1},
 
   confetti: {
     position: 'absolute',

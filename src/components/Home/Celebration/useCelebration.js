@@ -8,6 +8,9 @@ import {creditCelebrated} from 'store/scan/scanSlice';
 export const CREDIT_DURATION_MS = 3600;
 export const MILESTONE_DURATION_MS = 7200;
 
+export const isMilestone = credit =>
+  Boolean(credit?.hasReachedGoal || credit?.hasReachedStage);
+
 /**
  * Returns the credit whose animation Home is playing, or null. The animation
  * starts when Home gains focus, and ends on a timeout or when Home loses focus.
@@ -22,11 +25,10 @@ const useCelebration = () => {
     if (!credit) {
       return undefined;
     }
-    const isMilestone = credit.hasReachedGoal || credit.hasReachedStage;
     const endCelebration = () => dispatch(creditCelebrated());
     const timeoutId = setTimeout(
       endCelebration,
-      isMilestone ? MILESTONE_DURATION_MS : CREDIT_DURATION_MS,
+      isMilestone(credit) ? MILESTONE_DURATION_MS : CREDIT_DURATION_MS,
     );
     return () => {
       clearTimeout(timeoutId);
