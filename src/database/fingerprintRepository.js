@@ -1,61 +1,48 @@
-import {hasSufficientOverlap} from 'domain/page/fingerprint';
-
-// Hashes are written as integer literals, because a long page has more of
-// them than the 999 parameters that SQLite 3.22 allows in one statement.
-const formatHash = hash => {
-  if (!Number.isInteger(hash)) {
-    throw new TypeError(`fingerprint must contain integers, got ${hash}`);
-  }
-  return String(hash);
-};
+import {
+  hasSufficientOverlap,
+  MIN_SHARED_HASH_COUNT,
+} from 'domain/page/fingerprint';
+import {createPlaceholders, insertRows} from './sql';
 
 export const insertFingerprint = async (transaction, scanId, fingerprint) => {
-  const rows = fingerprint.map(hash => `(${formatHash(hash)})`);
   await transaction.execute(
     'INSERT INTO page_fingerprints (scan_id, hash_count) VALUES (?, ?)',
     [scanId, fingerprint.length],
   );
-  if (rows.length > 0) {
-    await transaction.execute(
-      `WITH new_hashes (hash) AS (VALUES ${rows.join()})
-       INSERT INTO page_fingerprint_hashes (hash, fingerprint_id)
-       SELECT hash, id FROM new_hashes, page_fingerprints WHERE scan_id = ?`,
-      [scanId],
-    );
-  }
+  const [{id}] = await transaction.execute(
+    'SELECT id FROM page_fingerprints WHERE scan_id = ?',
+    [scanId],
+  );
+  await insertRows(
+    transaction,
+    'page_fingerprint_hashes',
+    ['hash', 'fingerprint_id'],
+    fingerprint.map(hash => [hash, id]),
+  );
 };
 
 /** Returns the ids of the scans that show the same page as `fingerprint`. */
 export const findMatchingScanIds = async (transaction, fingerprint) => {
-  const rows = await transaction.execute(
-    `SELECT scan_id, hash_count, shared_count
+  const candidates = await transaction.execute(
+    `SELECT scan_id AS scanId, hash_count AS hashCount, sharedCount
      FROM (
-       SELECT fingerprint_id, COUNT(*) AS shared_count
+       SELECT fingerprint_id, COUNT(*) AS sharedCount
        FROM page_fingerprint_hashes
-       WHERE hash IN (${fingerprint.map(formatHash).join()})
+       WHERE hash IN (${createPlaceholders(fingerprint)})
        GROUP BY fingerprint_id
+       HAVING sharedCount >= ${MIN_SHARED_HASH_COUNT}
      )
      JOIN page_fingerprints ON id = fingerprint_id`,
-    [],
+    fingerprint,
   );
-  return rows
-    .filter(row =>
-      hasSufficientOverlap(
-        row.shared_count,
-        row.hash_count,
-        fingerprint.length,
-      ),
+  return candidates
+    .filter(({sharedCount, hashCount}) =>
+      hasSufficientOverlap(sharedCount, hashCount, fingerprint.length),
     )
-    .map(row => row.scan_id);
+    .map(({scanId}) => scanId);
 };
 
-export const deleteFingerprint = async (transaction, scanId) => {
-  await transaction.execute(
-    `DELETE FROM page_fingerprint_hashes
-     WHERE fingerprint_id = (SELECT id FROM page_fingerprints WHERE scan_id = ?)`,
-    [scanId],
-  );
-  await transaction.execute('DELETE FROM page_fingerprints WHERE scan_id = ?', [
+export const deleteFingerprint = (transaction, scanId) =>
+  transaction.execute('DELETE FROM page_fingerprints WHERE scan_id = ?', [
     scanId,
   ]);
-};

@@ -3,15 +3,17 @@ import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 import MurmurHash3 from 'imurmurhash';
 import {removeAccents, splitWords} from './words';
 
-// Stored fingerprints stop matching if one of these four values changes.
+// Stored fingerprints stop matching if one of these five values changes.
 const SHINGLE_WORD_COUNT = 3;
 const MIN_SHINGLE_LENGTH = 12;
 const WORD_PREFIX_LENGTH = 4;
 const SAMPLING_INTERVAL = 2;
-
 const HASH_RANGE = 2 ** 24;
+
+// A lookup binds one parameter per hash, and SQLite 3.22 allows 999.
+const MAX_HASH_COUNT = 900;
 const MIN_OVERLAP = 0.3;
-const MIN_SHARED_HASH_COUNT = 6;
+export const MIN_SHARED_HASH_COUNT = 6;
 
 export const createTextHash = pageText =>
   bytesToHex(sha256(utf8ToBytes(splitWords(pageText).join(' '))));
@@ -33,7 +35,9 @@ export const createFingerprint = pageText => {
     .filter(shingle => shingle.length >= MIN_SHINGLE_LENGTH)
     .map(shingle => MurmurHash3(shingle).result() % HASH_RANGE)
     .filter(hash => hash % SAMPLING_INTERVAL === 0);
-  return [...new Set(hashes)].sort((left, right) => left - right);
+  return [...new Set(hashes)]
+    .sort((left, right) => left - right)
+    .slice(0, MAX_HASH_COUNT);
 };
 
 /** Compares with the smaller fingerprint, so that a cropped photo matches. */

@@ -2,8 +2,16 @@ import {sortBy} from '../collections';
 import {countCharacters, getMedianLine, getWidth} from './lines';
 
 const MAX_COLUMN_COUNT = 8;
-const MIN_RELATIVE_LINE_LENGTH = 0.9;
-const MIN_RELATIVE_CHARACTER_COUNT = 0.75;
+
+// Each filter keeps the columns within `minRatio` of the largest remaining one.
+const COLUMN_FILTERS = [
+  // Stray text beside the page.
+  {property: 'characterCount', minRatio: 0.15},
+  // A facing page that is cut off at its side.
+  {property: 'lineLength', minRatio: 0.9},
+  // A facing page of which only some lines show.
+  {property: 'characterCount', minRatio: 0.75},
+];
 
 const isInColumn = (line, typicalLine) => {
   const overlapWidth =
@@ -34,25 +42,16 @@ const groupIntoColumns = lines => {
   return columns;
 };
 
-const filterNearMaximum = (columns, property, minRatio) => {
+const filterNearMaximum = (columns, {property, minRatio}) => {
   const maximum = Math.max(...columns.map(column => column[property]));
   return columns.filter(column => column[property] >= minRatio * maximum);
 };
 
-/**
- * Returns the lines of each complete column, left to right. A facing page that
- * shows in part has shorter lines or fewer of them, and is left out.
- */
+/** Returns the lines of each complete column, from left to right. */
 export const findBodyColumns = lines => {
-  const wideColumns = filterNearMaximum(
+  const completeColumns = COLUMN_FILTERS.reduce(
+    filterNearMaximum,
     groupIntoColumns(lines),
-    'lineLength',
-    MIN_RELATIVE_LINE_LENGTH,
-  );
-  const completeColumns = filterNearMaximum(
-    wideColumns,
-    'characterCount',
-    MIN_RELATIVE_CHARACTER_COUNT,
   );
   return sortBy(completeColumns, column => column.left).map(column =>
     sortBy(column.lines, line => line.top + line.bottom),

@@ -20,8 +20,9 @@ const COSTS = {
   revealingContext: 5,
   longSentence: 3,
   partialSentence: 4,
-  uncertainStart: 4,
+  uncertainStart: 8,
   interrogativeSentence: 3,
+  noOtherNoun: 3,
   maxRandom: 2,
 };
 
@@ -63,8 +64,13 @@ const createCandidate = (answer, {nouns, language}) => {
   if (distractors.length < DISTRACTOR_COUNT) {
     return null;
   }
+  // Other nouns tell the reader which moment of the page is meant.
+  const hasOtherNoun = nouns.some(
+    noun => noun !== answer && noun.sentence === answer.sentence,
+  );
   const cost =
     getAnswerCost(answer) +
+    COSTS.noOtherNoun * !hasOtherNoun +
     sumBy(distractors, noun => getDistractorCost(noun, answer));
   return {answer, distractors, cost};
 };

@@ -3,7 +3,8 @@ import {DISTRACTOR_COUNT} from '../constants';
 import {isCapitalized} from '../words';
 
 const COSTS = {
-  otherCategory: 4,
+  otherAnimacy: 3,
+  otherCategory: 3,
   unknownCategory: 2,
   otherPreviousWord: 4,
   otherDeterminer: 4,
@@ -12,6 +13,8 @@ const COSTS = {
   misreadSentence: 1,
   unverifiedSpelling: 1,
 };
+
+const isPerson = noun => noun.category === 'person';
 
 const getCategoryCost = (category, otherCategory) => {
   if (category === 'unknown' || otherCategory === 'unknown') {
@@ -22,6 +25,7 @@ const getCategoryCost = (category, otherCategory) => {
 
 /** How easily `noun` is ruled out for the blank of `answer` without the page. */
 export const getDistractorCost = (noun, answer) =>
+  COSTS.otherAnimacy * (isPerson(noun) !== isPerson(answer)) +
   getCategoryCost(noun.category, answer.category) +
   COSTS.otherPreviousWord *
     (noun.token.previous.normalized !== answer.token.previous.normalized) +

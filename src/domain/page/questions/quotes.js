@@ -11,20 +11,34 @@ const isOpeningMark = ({0: mark, index, input}) => {
   return followsSpace && (precedesText || mark === '«');
 };
 
-/** Adds the quotation marks that a sentence cut out of a dialogue lacks. */
-export const balanceQuotes = text => {
-  const openMarks = [];
-  let prefix = '';
+const findUnmatchedMarks = text => {
+  const openingMarks = [];
+  const closingMarks = [];
   for (const match of text.matchAll(QUOTATION_MARK_PATTERN)) {
-    const [mark] = match;
     if (isOpeningMark(match)) {
-      openMarks.unshift(mark);
-    } else if (openMarks.length > 0) {
-      openMarks.shift();
+      openingMarks.unshift(match[0]);
+    } else if (openingMarks.length > 0) {
+      openingMarks.shift();
     } else {
-      prefix = (OPENING_MARKS[mark] ?? mark) + prefix;
+      closingMarks.unshift(match[0]);
     }
   }
-  const suffix = openMarks.map(mark => CLOSING_MARKS[mark] ?? mark).join('');
-  return prefix + text + suffix;
+  return {openingMarks, closingMarks};
+};
+
+/**
+ * Adds the quotation marks that a sentence cut out of a dialogue lacks. A lone
+ * mark at either end is removed instead, because it may be a speck.
+ */
+export const balanceQuotes = text => {
+  const unquotedText = text.replace(/^["“„«»‘] ?| ?["”“»«’]$/, '');
+  if (!unquotedText.match(QUOTATION_MARK_PATTERN)) {
+    return unquotedText;
+  }
+  const {openingMarks, closingMarks} = findUnmatchedMarks(text);
+  return [
+    ...closingMarks.map(mark => OPENING_MARKS[mark] ?? mark),
+    text,
+    ...openingMarks.map(mark => CLOSING_MARKS[mark] ?? mark),
+  ].join('');
 };

@@ -36,8 +36,7 @@ const startsWithSmallCapitals = ({words}) =>
   words.slice(0, 2).some(({text}) => text.length > 1 && !hasLowercase(text));
 
 // A lone digit is often a misread "I", "O" or footnote mark.
-const hasLoneDigit = ({tokens}) =>
-  tokens.some(({text, next}) => /^\d$/.test(text) && next.text !== ',');
+const hasLoneDigit = ({tokens}) => tokens.some(({text}) => /^\d$/.test(text));
 
 const hasUnmatchedParenthesis = ({text}) =>
   text.split('(').length !== text.split(')').length;

@@ -3,7 +3,8 @@ import {createWordSet} from '../../words';
 /** A reader remembers the meaning, and not which of these the author chose. */
 export const SYNONYM_GROUPS = `
   woods forest grove thicket trees jungle, shore beach coast bank,
-  river stream creek brook channel water current, ocean water waves,
+  river stream creek brook channel water current, ocean river water waves,
+  fireplace hearth stove grate,
   road street lane path track trail avenue route, village town city cities,
   house home cottage cabin building dwelling, room chamber apartment bedroom,
   hall hallway corridor passage, stairs staircase steps stairway,
@@ -33,7 +34,19 @@ export const SYNONYM_GROUPS = `
   idea thought notion opinion, feeling emotion sentiment, answer reply,
   surprise astonishment amazement wonder, glance look gaze, smile grin,
   face countenance features expression, hand finger, plan scheme project,
-  attempt effort, chance opportunity, power strength force, shape form figure
+  attempt effort, chance opportunity, power strength force, shape form figure,
+  marsh marshes swamp lagoon, grass sward lawn, colony colonies settlement,
+  garden orchard yard, castle palace fortress, church chapel cathedral temple,
+  school college university, harbor harbour wharf, cellar basement,
+  fence hedge railing, curtain blind, blanket sheet quilt, pillow cushion,
+  cupboard cabinet closet wardrobe, barrel crate chest, plank board timber,
+  chart plan design pattern, engine machine motor device, phone telephone,
+  truck automobile vehicle, forehead brow eyebrow, breast chest bosom,
+  murder massacre slaughter, illness sickness disease fever, cousin kinsman,
+  company business firm, lawyer attorney solicitor, priest curate clergyman,
+  student pupil scholar, author writer, enemy enemies adversary opponent,
+  whisper murmur rustle, scream shout shriek cries, gleam flash glitter spark,
+  speech conversation discussion, problem trouble difficulty, mistake error
 `;
 
 export const RECALL_WORDS = createWordSet(`

@@ -60,6 +60,7 @@ export const VAGUE_NOUNS = createWordSet(`
   today tomorrow yesterday tonight morning evening afternoon night hour day
   week month year yard inch inches mile quarter direction distance person
   subject question doubt sight little single fourth fifth round right reverse
+  worse worst better eldest utmost
 `);
 
 /** Nouns so frequent in prose that they are anyone's first guess. */

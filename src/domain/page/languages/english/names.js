@@ -5,6 +5,7 @@ import {
   SPEECH_VERBS,
   TITLES,
 } from './grammarWords';
+import {getNounCategory} from './nounCategories';
 
 const CALENDAR_NAME_PATTERN =
   /^(?:\w+day|january|february|march|april|august|\w+[mo]ber|christmas|easter)$/;
@@ -46,6 +47,7 @@ const isPartOfPhrase = ({previous, next}, getTag) =>
 const isName = (token, occurrences, getTag) =>
   getTag(token) === 'PROPN' &&
   (hasTitle(token) || occurrences.some(isCapitalizedMidSentence)) &&
+  getNounCategory(token.normalized) !== 'abstract' &&
   !CALENDAR_NAME_PATTERN.test(token.normalized) &&
   !/^an?$/.test(token.previous.normalized) &&
   !isPartOfPhrase(token, getTag);
