@@ -5,7 +5,7 @@ import {TextBody, TextHeading, TextTitle} from 'common/Text/Text';
 import useStyles from './styles';
 
 /** Opens a screen that asks for a decision. A short window omits the icon. */
-const ScreenIntro = ({icon, tone, title, message}) => {
+const ScreenIntro = ({icon, iconSize, tone, title, message}) => {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
   const Title = isShortWindow ? TextHeading : TextTitle;
@@ -13,7 +13,7 @@ const ScreenIntro = ({icon, tone, title, message}) => {
   return (
     <View style={styles.intro}>
       {icon && !isShortWindow ? (
-        <IconHalo icon={icon} tone={tone} style={styles.icon} />
+        <IconHalo icon={icon} tone={tone} size={iconSize} style={styles.icon} />
       ) : null}
       <Title role="heading" align="center">
         {title}

@@ -41,7 +41,13 @@ const DeleteAccount = ({navigation}) => {
       footer={
         <DeletionForm isPending={isPending} onSubmit={requestDeletion} />
       }>
-      <ScreenIntro title={deletion.headline} message={deletion.message} />
+      <ScreenIntro
+        icon="trash-can-outline"
+        iconSize={96}
+        tone="danger"
+        title={deletion.headline}
+        message={deletion.message}
+      />
       <DeletedDataList />
       <BillingNotice />
     </Screen>

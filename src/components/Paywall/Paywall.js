@@ -2,12 +2,12 @@ import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Screen from 'common/Screen/Screen';
+import ScreenIntro from 'common/ScreenIntro/ScreenIntro';
 import showToast from 'common/Toast/showToast';
 import strings from 'localization/strings';
 import {selectIsPremium} from 'store/billing/billingSelectors';
 import BenefitList from './BenefitList';
 import CheckoutFooter from './CheckoutFooter';
-import Headline from './Headline';
 import PaywallHeader from './PaywallHeader';
 import PaywallHero from './PaywallHero';
 import PendingPurchase from './PendingPurchase';
@@ -63,7 +63,10 @@ const Paywall = ({navigation, route}) => {
           <PendingPurchase />
         ) : (
           <>
-            <Headline reason={reason} />
+            <ScreenIntro
+              title={strings.paywall.headlines[reason]}
+              message={strings.paywall.freeNote}
+            />
             <BenefitList />
             <PlanPicker {...planSelection} disabled={checkout.isBusy} />
             <RenewalTerms />

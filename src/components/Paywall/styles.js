@@ -17,10 +17,15 @@ export default createThemedStyles(({colors, spacing}) => ({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
-  benefits: {gap: spacing.xs},
-  benefit: {minHeight: 44, paddingHorizontal: spacing.md, paddingVertical: 0},
+  benefits: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
+  benefit: {flexGrow: 1, alignItems: 'center', gap: spacing.sm},
   plans: {gap: spacing.sm},
   plan: {
     minHeight: PLAN_HEIGHT,

@@ -19,13 +19,13 @@ const ActiveContent = ({dayCount, onDayCountChange}) => {
       <UnverifiedTimeBanner message={strings.strictMode.unverifiedTime} />
       <TimeLeftCard />
       <RuleList endTime={endTime} />
+      <TextBodyStrong role="heading" style={styles.sectionTitle}>
+        {strings.strictMode.additionsTitle}
+      </TextBodyStrong>
+      <DurationPicker value={dayCount} onChange={onDayCountChange} />
       <ListSection>
         <BlockedSetRow icon="plus" title={strings.strictMode.addApps} />
       </ListSection>
-      <TextBodyStrong role="heading" style={styles.sectionTitle}>
-        {strings.strictMode.addTime}
-      </TextBodyStrong>
-      <DurationPicker value={dayCount} onChange={onDayCountChange} />
     </>
   );
 };

@@ -1,27 +1,38 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import IconHalo from 'common/IconHalo/IconHalo';
+import Fox from 'common/Fox/Fox';
+import Pill from 'common/Pill/Pill';
 import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import {TextBody, TextTitle} from 'common/Text/Text';
 import strings from 'localization/strings';
+import {selectCompanionStage} from 'store/companion/companionSelectors';
 import {selectStrictRemainingSeconds} from 'store/strictMode/strictModeSelectors';
 import useStyles from './styles';
 
 const TimeLeftCard = () => {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
+  const stage = useSelector(selectCompanionStage);
   const remainingSeconds = useSelector(selectStrictRemainingSeconds);
 
   return (
-    <View accessible style={styles.timeLeftCard}>
+    <View accessible role="timer" style={styles.timeLeftCard}>
       <View style={styles.timeLeftText}>
+        <Pill
+          icon="shield-lock"
+          tone="heroPositive"
+          label={strings.strictMode.active}
+          style={styles.status}
+        />
         <TextBody color="onHeroMuted">{strings.strictMode.timeLeft}</TextBody>
         <TextTitle color="onHero">
           {strings.time.formatTimeLeft(remainingSeconds)}
         </TextTitle>
       </View>
       {isShortWindow ? null : (
-        <IconHalo icon="shield-lock" tone="hero" size={96} />
+        <View style={styles.foxBackground}>
+          <Fox stage={stage} size={112} style={styles.fox} />
+        </View>
       )}
     </View>
   );

@@ -26,5 +26,8 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
     backgroundColor: colors.heroUnlockedTop,
   },
   timeLeftText: {flex: 1},
+  status: {marginBottom: spacing.lg},
+  foxBackground: {borderRadius: radius.pill, backgroundColor: colors.heroGlow},
+  fox: {top: -spacing.sm},
   sectionTitle: {marginTop: spacing.sm},
 }));

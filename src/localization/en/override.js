@@ -11,7 +11,7 @@ const DURATION = common.formatMinutes(OVERRIDE_SECONDS / 60);
 export default {
   title: 'Emergency Override',
   headline: 'Need your apps now?',
-  message: `An override opens them for ${DURATION} and leaves your balance as it is.`,
+  message: `Open them for ${DURATION}.\nYour balance stays the same.`,
   formatRemainingCount: count =>
     `${count} of ${MAX_OVERRIDES_PER_DAY} left today`,
   duration: time.formatTimeLeft(OVERRIDE_SECONDS),
@@ -22,7 +22,6 @@ export default {
 
   runningTitle: 'Your apps are open',
   runningMessage: 'The override ends by itself, even if you close Foxleaf.',
-  countdownUnit: 'left',
   formatCountdownLabel: seconds => `${time.formatTimeLeft(seconds)} left`,
 
   exhaustedTitle: "That's all for today",

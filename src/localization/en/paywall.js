@@ -25,18 +25,9 @@ export default {
   },
   freeNote: 'Blocking and earning stay free.',
   benefits: {
-    books: {
-      title: 'Unlimited books',
-      description: 'Keep several on the go at once',
-    },
-    strictMode: {
-      title: 'Longer Strict Mode',
-      description: `Lock in for up to ${Math.max(...STRICT_DAY_COUNTS)} days`,
-    },
-    charts: {
-      title: `${PREMIUM_CHART_DAY_COUNT}-day charts`,
-      description: 'Watch your reading add up',
-    },
+    books: 'Unlimited\nbooks',
+    strictMode: `${Math.max(...STRICT_DAY_COUNTS)}-day\nStrict Mode`,
+    charts: `${PREMIUM_CHART_DAY_COUNT}-day\ncharts`,
   },
 
   plans: 'Plans',

@@ -83,16 +83,16 @@ export default {
   deletion: {
     title: 'Delete account',
     headline: "This can't be undone",
-    message: "Here's what goes with your account.",
+    message: 'Your account is erased, along with:',
     formatHistoryLoss: (bookCount, totalPages) =>
       `${pluralize(bookCount, 'book', 'books')}, ${common.formatPages(totalPages)} and your streaks`,
     formatBalanceLoss: seconds =>
       `Your balance of ${time.formatTimeLeft(seconds)}`,
     formatCompanionLoss: name => `${name}, your fox`,
-    blockingLoss: 'All app blocking, including Strict Mode',
+    blockingLoss: 'All blocking and Strict Mode',
     billingTitle: 'Store billing continues',
     formatBillingNote: store =>
-      `Deleting doesn't cancel a subscription. Cancel it in ${paywall.storeNames[store]} first.`,
+      `If you have a subscription, cancel it in ${paywall.storeNames[store]} first.`,
     phrase: DELETION_PHRASE,
     phraseLabel: `Type "${DELETION_PHRASE}" to confirm`,
     confirm: 'Delete account and data',

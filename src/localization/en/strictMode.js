@@ -9,7 +9,7 @@ export default {
   formatPremiumOption: dayCount => `${common.formatDays(dayCount)}, Premium`,
 
   noOverrides: 'No emergency overrides',
-  noRemovals: 'You can add apps, but not remove them',
+  noRemovals: 'Apps can be added, not removed',
   staysOnUntil: 'Stays on until',
   endsOverride: 'Your running override ends now',
 
@@ -34,9 +34,10 @@ export default {
     `Strict Mode will stay on until ${time.formatDateTime(endTime)}. Foxleaf won't let you turn it off before then.`,
   cancel: 'Not yet',
 
-  timeLeft: 'Locked in for another',
+  active: 'Locked in',
+  timeLeft: 'Time left',
   addApps: 'Add apps',
-  addTime: 'Add more time',
+  additionsTitle: 'Add time or apps',
   unverifiedTime: 'Until then, Strict Mode may run longer than you chose.',
   unverifiedEndTime: 'Until then, the end time shown may be off.',
 };
