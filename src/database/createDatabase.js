@@ -1,6 +1,14 @@
 import {Mutex} from 'async-mutex';
 import AppError from 'domain/AppError';
-import {migrateSchema} from './schema';
+import {migrateSchema, resetSchema} from './schema';
+
+const PRAGMAS = [
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  // Together these make a commit durable with a single fsync.
+  'journal_mode = WAL',
+  'synchronous = FULL',
+];
 
 const throwStorageError = error => {
   throw new AppError('storageFailed', `SQLite failed: ${error.message}`);
@@ -27,8 +35,9 @@ const openMigratedConnection = async driver => {
     execute: (sql, parameters = []) =>
       execute(sql, parameters).catch(throwStorageError),
   };
-  await connection.execute('PRAGMA foreign_keys = ON');
-  await connection.execute('PRAGMA secure_delete = ON');
+  for (const pragma of PRAGMAS) {
+    await connection.execute(`PRAGMA ${pragma}`);
+  }
   await runInTransaction(connection, migrateSchema);
   return connection;
 };
@@ -41,11 +50,20 @@ const createDatabase = driver => {
   const mutex = new Mutex();
   let connection;
 
+  const runExclusively = callback =>
+    mutex.runExclusive(async () => {
+      connection ??= await openMigratedConnection(driver);
+      return callback();
+    });
+
   return {
     runTransaction: callback =>
-      mutex.runExclusive(async () => {
-        connection ??= await openMigratedConnection(driver);
-        return runInTransaction(connection, callback);
+      runExclusively(() => runInTransaction(connection, callback)),
+    deleteAllData: () =>
+      runExclusively(async () => {
+        await runInTransaction(connection, resetSchema);
+        // The write-ahead log would otherwise keep copies of the deleted rows.
+        await connection.execute('PRAGMA wal_checkpoint(TRUNCATE)');
       }),
   };
 };

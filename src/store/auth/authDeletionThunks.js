@@ -1,6 +1,5 @@
 // The deletion status is stored before each step, so that a lost response or a
 // crash still ends in the wipe: 'requested', then 'confirmed', then absent.
-import {resetSchema} from 'database/schema';
 import {assertOnline} from 'store/app/appSelectors';
 import {lastCreditCleared} from 'store/scan/scanSlice';
 import {loadSnapshot} from 'store/snapshot';
@@ -11,7 +10,7 @@ import {clearSession} from './authThunks';
 const wipeLocalData = () => (dispatch, getState, services) =>
   services.enforcementMutex.runExclusive(async () => {
     await services.keyValueStorage.setItem(ACCOUNT_DELETION_KEY, 'confirmed');
-    await services.database.runTransaction(resetSchema);
+    await services.database.deleteAllData();
     await services.screenTime.clearPolicy();
     await dispatch(cancelStrictModeNotification());
     await services.secureStorage.deleteSessionToken();

@@ -8,6 +8,14 @@ import {
   createVerifiedClock,
 } from 'domain/trustedClock';
 
+// Each save costs an fsync. A reboot loses at most this much proven time.
+const MIN_SAVE_INTERVAL_MS = 1000;
+
+const shouldSaveClock = (storedClock, clock) =>
+  storedClock?.isVerified !== clock.isVerified ||
+  Math.abs(clock.monotonicTimeMs - storedClock.monotonicTimeMs) >=
+    MIN_SAVE_INTERVAL_MS;
+
 /** Runs `callback(transaction, clock)` with the trusted clock advanced to now. */
 export const runWithClock = ({database, systemClock}, callback) =>
   database.runTransaction(async transaction => {
@@ -16,7 +24,9 @@ export const runWithClock = ({database, systemClock}, callback) =>
     const clock = storedClock
       ? advanceClock(storedClock, reading)
       : createUnverifiedClock(reading);
-    await saveClock(transaction, clock);
+    if (shouldSaveClock(storedClock, clock)) {
+      await saveClock(transaction, clock);
+    }
     return callback(transaction, clock);
   });
 
