@@ -10,6 +10,7 @@ const platform = new URLSearchParams(location.search).get('platform') ?? 'ios';
 createBrowserPhone(platform).then(phone => {
   // The panel and the Playwright tests control the phone through this object.
   window.preview = {phone, readOpenChoices, seedApp};
+  window.parent.postMessage('phoneReady');
   createRoot(document.getElementById('root')).render(
     <PhoneScreen phone={phone} />,
   );

@@ -102,7 +102,9 @@ export default defineConfig(({mode}) => ({
   build: {
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
-      input: [path.join(DEV_DIRECTORY, 'phone.html')],
+      input: ['index.html', 'phone.html'].map(fileName =>
+        path.join(DEV_DIRECTORY, fileName),
+      ),
       // 'use client' in dependencies has no meaning without server components.
       checks: {moduleLevelDirective: false},
       // tesseract.js requests its language data by file name.

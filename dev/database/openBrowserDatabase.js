@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import createSqlJsDatabase from './createSqlJsDatabase';
 
-export const DATABASE_CACHE_NAME = 'databases';
+const DATABASE_CACHE_NAME = 'databases';
 
 /** Keeps the database file of each simulated platform in the Cache Storage API. */
 const openBrowserDatabase = async platform => {

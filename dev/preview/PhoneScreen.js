@@ -1,10 +1,10 @@
-import {useSyncExternalStore} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
 } from 'react-native-safe-area-context';
 import App from '../../src/app';
+import useStoreState from './useStoreState';
 
 const MIN_NOTCHED_HEIGHT = 700;
 const NOTCHED_INSETS = {top: 47, bottom: 34, left: 0, right: 0};
@@ -12,10 +12,7 @@ const COMPACT_INSETS = {top: 20, bottom: 0, left: 0, right: 0};
 
 const PhoneScreen = ({phone}) => {
   const {width, height} = useWindowDimensions();
-  const {launchCount} = useSyncExternalStore(
-    phone.apps.subscribe,
-    phone.apps.getState,
-  );
+  const {launchCount} = useStoreState(phone.apps);
   const insets = height >= MIN_NOTCHED_HEIGHT ? NOTCHED_INSETS : COMPACT_INSETS;
 
   return (

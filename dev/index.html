@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Foxleaf preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/fonts.css" />
+    <link rel="stylesheet" href="/panel/panel.css" />
+    <link rel="stylesheet" href="/system/system.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="/panel/main.js"></script>
+  </body>
+</html>
