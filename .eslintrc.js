@@ -48,7 +48,14 @@ const IO_IMPORTS = ['/database/**', '/http/**'];
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['/android/', '/ios/', '/server/', 'dist/', '*.d.ts'],
+  ignorePatterns: [
+    '/android/',
+    '/ios/',
+    '/server/',
+    'build/',
+    'dist/',
+    '*.d.ts',
+  ],
   rules: {
     curly: 'error',
     'no-undef': 'error',
@@ -99,7 +106,10 @@ module.exports = {
       [...UI_IMPORTS, ...IO_IMPORTS, '/store/**', 'react', 'react-native'],
     ),
     {files: ['src/services/specs/*.js'], parser: 'hermes-eslint'},
-    {files: ['dev/**', 'e2e/**'], env: {browser: true, node: true}},
+    {
+      files: ['benchmarks/**', 'dev/**', 'e2e/**'],
+      env: {browser: true, node: true},
+    },
     {
       files: ['*.mjs'],
       env: {node: true, es2022: true},

@@ -1,32 +1,15 @@
 import {millisecondsInDay} from 'date-fns/constants';
-import {insertAttempts} from 'database/attemptRepository';
 import AppError from 'domain/AppError';
 import {OVERRIDE_PHRASE} from 'domain/override';
-import {selectCurrentBook} from 'store/books/booksSelectors';
 import {syncEnforcement} from 'store/enforcement/enforcementThunks';
 import {deleteScan} from 'store/ledger/ledgerThunks';
 import {startOverride} from 'store/override/overrideThunks';
 import {answerQuestion} from 'store/scan/scanThunks';
-import {commitChange} from 'store/snapshot';
 import {startStrictMode} from 'store/strictMode/strictModeThunks';
+import openBlankScan from '../../dev/fixtures/openBlankScan';
 import {BLOCKED_APP} from '../../dev/fixtures/seedApp';
-import {insertBlankScan} from '../../dev/fixtures/seedHistory';
 import createCrashingServices from './createCrashingServices';
 import createTestApp from './createTestApp';
-
-const QUESTION = {
-  kind: 'wordRecall',
-  sentence: null,
-  choices: ['a', 'b', 'c', 'd'],
-  correctIndex: 0,
-};
-
-const openBlankScan = bookId =>
-  commitChange(async (transaction, clock) => {
-    const scanId = await insertBlankScan(transaction, clock, bookId);
-    await insertAttempts(transaction, scanId, [QUESTION]);
-    return {scanId, attemptNumber: 1};
-  });
 
 const ignoreAppError = error => {
   if (!(error instanceof AppError)) {
@@ -75,11 +58,9 @@ const createLedgerSimulation = async platform => {
 
   const appActions = {
     creditPage: async step => {
-      const question = await app.dispatch(
-        openBlankScan(app.select(selectCurrentBook).id),
-      );
+      const question = await app.dispatch(openBlankScan());
       await dispatchWithFaults(
-        answerQuestion(question, QUESTION.correctIndex),
+        answerQuestion(question, question.correctIndex),
         step,
       );
     },
