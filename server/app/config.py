@@ -58,6 +58,7 @@ class CoreSettings(DatabaseSettings):
     session_secret: RandomSecret
     data_secret: RandomSecret
     client_requests_per_hour: int = Field(default=60, ge=1)
+    cover_host_url: str | None = Field(default=None, pattern=r"^https://[^\s?#]+$")
 
 
 class SmtpSettings(BaseSettings):

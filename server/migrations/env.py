@@ -2,6 +2,7 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine
 from sqlmodel import SQLModel
 
+import app.catalog.models
 import app.models  # noqa: F401 (registers the tables in SQLModel.metadata)
 from app.config import DatabaseSettings, load_settings
 from app.database import build_engine_url
