@@ -44,7 +44,7 @@ const getForms = (noun, determiner) => {
     return hasPluralEnding ? ['plural'] : ['feminine'];
   }
   if (hasPluralEnding) {
-    return [`ambiguous ${article.at(-1)}`];
+    return [`ambiguous ${article.slice(-1)}`];
   }
   return article.endsWith('n') || (article === 'der' && !isOblique(determiner))
     ? ['masculine', 'masculineOrNeuter']

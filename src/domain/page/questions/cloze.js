@@ -16,7 +16,7 @@ const MAX_ERROR_RATE = 0.05;
 const COSTS = {
   abstractAnswer: 10,
   uncategorizedAnswer: 3,
-  frequentAnswer: 5,
+  frequentAnswer: 7,
   revealingContext: 5,
   longSentence: 3,
   partialSentence: 4,

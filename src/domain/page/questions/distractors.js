@@ -9,7 +9,7 @@ const COSTS = {
   otherPreviousWord: 4,
   otherDeterminer: 4,
   infrequentWord: 2,
-  singleOccurrence: 1,
+  singleOccurrence: 2,
   misreadSentence: 1,
   unverifiedSpelling: 1,
 };

@@ -16,7 +16,7 @@ export const LOCATIVE_PREPOSITIONS = createWordSet(
 
 /** These follow any noun, so they do not hint at the one before them. */
 export const UNINFORMATIVE_WORDS = createWordSet(`
-  and or but was were is are had has as when while which that with at in on i
+  and or but was were is are had has as when while which with at in on i
   he she it we they the a would could so
 `);
 
