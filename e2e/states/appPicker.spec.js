@@ -40,6 +40,14 @@ test('choosing apps', async ({app, page}) => {
   await app.captureState('app-picker-discard');
 });
 
+test('Strict Mode', async ({app, page}) => {
+  await app.launchApp({platform: 'android', strictDayCount: 1});
+  await app.pressButton('Settings');
+  await page.getByRole('button', {name: 'Blocked apps'}).click();
+  await expect(page.getByRole('checkbox', {name: 'Chirp'})).toBeDisabled();
+  await app.captureState('app-picker-strict-mode');
+});
+
 test('loading', async ({app, page}) => {
   await openPickerFromOnboarding({app, page}, phone => {
     phone.services.screenTime.listInstalledApps = () => new Promise(() => {});

@@ -81,3 +81,14 @@ test('permissions step on Android', async ({app, page}) => {
   await expect(page.getByText('turn on Autostart')).toBeVisible();
   await app.captureState('onboarding-android-vendor-advice');
 });
+
+test('Android permissions after a revocation', async ({app, page}) => {
+  await app.launchApp({platform: 'android'});
+  await app.pressButton('Settings');
+  await page.getByRole('button', {name: 'Permissions'}).click();
+  await app.captureState('android-permissions-granted');
+
+  await changePermissionsInSettings(app, {overlay: 'denied'});
+  await expect(page.getByText('Allow display over apps')).toBeVisible();
+  await app.captureState('android-permissions-revoked');
+});

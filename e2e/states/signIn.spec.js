@@ -57,6 +57,17 @@ test('welcome with a Blocked Set', async ({app, page}) => {
   await app.captureState('welcome-blocking-offline');
 });
 
+test('welcome during an override', async ({app, page}) => {
+  await app.launchApp({isSignedIn: false});
+  await app.pressButton('Emergency Override · 3 left');
+  await page.getByRole('textbox').fill('I need this');
+  await app.pressButton('Unlock for 5 minutes');
+  await expect(page.getByText('Your apps are open').first()).toBeVisible();
+  await app.runOnPhone(phone => phone.apps.restartFoxleaf());
+  await expect(page.getByText(/Emergency Override · \d:/)).toBeVisible();
+  await app.captureState('welcome-override');
+});
+
 test('welcome during Strict Mode', async ({app, page}) => {
   await app.launchApp({isSignedIn: false, strictDayCount: 1});
   await expect(page.getByText('Strict Mode until')).toBeVisible();

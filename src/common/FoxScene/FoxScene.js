@@ -2,14 +2,16 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import Fox from 'common/Fox/Fox';
-import styles from './styles';
+import useStyles from './styles';
 
 /**
  * Scales an SVG drawing (`children`) and the fox to fit the parent, anchored at
  * the bottom centre. `fox` is {x, y, size, stage, mood}, in `viewBox` units.
- * Shapes that extend past `viewBox` fill the remaining area.
+ * Shapes that extend past `viewBox` fill the remaining area. `ground` is an
+ * unscaled layer between the drawing and the fox.
  */
-const FoxScene = ({viewBox, fox, children}) => {
+const FoxScene = ({viewBox, fox, ground, children}) => {
+  const styles = useStyles();
   const [{width, height}, setLayout] = useState({width: 0, height: 0});
   const scale = Math.min(width / viewBox.width, height / viewBox.height);
   const foxPosition = {
@@ -30,6 +32,7 @@ const FoxScene = ({viewBox, fox, children}) => {
         style={StyleSheet.absoluteFill}>
         {children}
       </Svg>
+      {ground}
       {scale > 0 ? (
         <Fox
           stage={fox.stage}

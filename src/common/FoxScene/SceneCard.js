@@ -5,7 +5,7 @@ import Forest from './parts/Forest';
 import Glow from './parts/Glow';
 import Stars from './parts/Stars';
 import Sky from './Sky';
-import styles from './styles';
+import useStyles from './styles';
 
 const VIEW_BOX = {width: 350, height: 240};
 const MIN_VISIBLE_HEIGHT = 72;
@@ -18,6 +18,9 @@ const STARS = [
   {x: 36, y: -56, radius: 4},
   {x: 178, y: -62, radius: 3},
   {x: 316, y: -70, radius: 4},
+  {x: 118, y: -84, radius: 7},
+  {x: 232, y: -92, radius: 3},
+  {x: 206, y: -12, radius: 3},
   {x: -48, y: 70, radius: 5},
   {x: -104, y: 30, radius: 6},
   {x: 398, y: 56, radius: 7},
@@ -26,6 +29,7 @@ const STARS = [
 
 /** A FoxScene in the night forest, 350 by 240 units with the ground at y = 220. */
 const SceneCard = ({fox, glowX = VIEW_BOX.width / 2, children}) => {
+  const styles = useStyles();
   const [isTooSmall, setIsTooSmall] = useState(false);
 
   return (

@@ -1,8 +1,10 @@
 import {useEffect, useRef} from 'react';
-import {Keyboard, View} from 'react-native';
 import useAnnouncement from 'common/Announcement/useAnnouncement';
+import Entrance from 'common/Entrance/Entrance';
+import useIsKeyboardVisible from 'common/KeyboardVisibility/useIsKeyboardVisible';
 import Screen from 'common/Screen/Screen';
-import Introduction from './Introduction';
+import ScreenIntro from 'common/ScreenIntro/ScreenIntro';
+import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import styles from './styles';
 
 /**
@@ -17,25 +19,29 @@ const IllustratedScreen = ({
   children,
   ...props
 }) => {
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const scrollViewRef = useRef(null);
   useAnnouncement(title);
 
+  // Runs after every render, so that a new error also stays above the keyboard.
   useEffect(() => {
-    if (!hasTextInput) {
-      return undefined;
+    if (hasTextInput && isKeyboardVisible) {
+      scrollViewRef.current.scrollToEnd();
     }
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollViewRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, [hasTextInput]);
+  });
 
   return (
     <Screen {...props} scrollViewRef={scrollViewRef}>
-      <View style={[styles.scene, hasTextInput && styles.collapsibleScene]}>
+      <Entrance
+        style={[
+          styles.scene,
+          hasTextInput && styles.collapsibleScene,
+          !isShortWindow && styles.sceneMargin,
+        ]}>
         {scene}
-      </View>
-      <Introduction title={title} message={message} />
+      </Entrance>
+      <ScreenIntro title={title} message={message} />
       {children}
     </Screen>
   );

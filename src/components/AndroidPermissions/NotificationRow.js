@@ -1,17 +1,15 @@
 import {useSelector} from 'react-redux';
 import PermissionRow from 'common/PermissionRow/PermissionRow';
+import useOpenSettings from 'common/SystemSettings/useOpenSettings';
 import useAsyncAction from 'hooks/useAsyncAction';
-import useServices from 'hooks/useServices';
 import strings from 'localization/strings';
 import {selectNotificationPermission} from 'store/permissions/permissionsSelectors';
 
 /** Opens system Settings after a refusal, when Android may show no more dialogs. */
 const NotificationRow = ({hasRequested, requestPermission}) => {
-  const {linking} = useServices();
+  const openSettings = useOpenSettings();
   const permission = useSelector(selectNotificationPermission);
-  const [handleRequest] = useAsyncAction(() =>
-    hasRequested ? linking.openSettings() : requestPermission(),
-  );
+  const [showDialog] = useAsyncAction(requestPermission);
   const {allow, settings} = strings.onboarding.permissions;
 
   return (
@@ -19,7 +17,7 @@ const NotificationRow = ({hasRequested, requestPermission}) => {
       name="notifications"
       isGranted={permission === 'approved'}
       actionLabel={hasRequested ? settings : allow}
-      onRequest={handleRequest}
+      onRequest={hasRequested ? openSettings : showDialog}
     />
   );
 };

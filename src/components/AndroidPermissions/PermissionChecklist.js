@@ -20,7 +20,10 @@ const STATUS_TITLES = {
   approved: text.readyTitle,
 };
 
-/** Its button leads to each missing required permission, then becomes `finishButton`. */
+/**
+ * Lists Android's permissions, with the section that needs action first. The
+ * button opens each missing required permission, then becomes `finishButton`.
+ */
 const PermissionChecklist = ({
   header,
   isFirstSetup = false,
@@ -29,8 +32,8 @@ const PermissionChecklist = ({
 }) => {
   const {screenTime} = useServices();
   const permissions = useSelector(selectAndroidPermissions);
-  const [openPermissionSettings] = useAsyncAction(
-    screenTime.openPermissionSettings,
+  const [openPermissionSettings] = useAsyncAction(name =>
+    screenTime.openPermissionSettings(name),
   );
   const missingName = REQUIRED_PERMISSION_NAMES.find(
     name => !permissions[name],
@@ -45,6 +48,21 @@ const PermissionChecklist = ({
       isGranted={permissions[name]}
       onRequest={() => openPermissionSettings(name)}
     />
+  );
+
+  const requiredSection = (
+    <ListSection title={text.required}>
+      {REQUIRED_PERMISSION_NAMES.map(renderRow)}
+    </ListSection>
+  );
+  const recommendedSection = (
+    <>
+      <ListSection title={text.recommended}>
+        {renderRow('battery')}
+        <NotificationRow {...notificationRequest} />
+      </ListSection>
+      <VendorAdvice manufacturer={permissions.manufacturer} />
+    </>
   );
 
   return (
@@ -63,16 +81,8 @@ const PermissionChecklist = ({
           finishButton
         )
       }>
-      {missingName ? null : (
-        <VendorAdvice manufacturer={permissions.manufacturer} />
-      )}
-      <ListSection title={text.required}>
-        {REQUIRED_PERMISSION_NAMES.map(renderRow)}
-      </ListSection>
-      <ListSection title={text.recommended}>
-        {renderRow('battery')}
-        <NotificationRow {...notificationRequest} />
-      </ListSection>
+      {missingName ? requiredSection : recommendedSection}
+      {missingName ? recommendedSection : requiredSection}
     </IllustratedScreen>
   );
 };

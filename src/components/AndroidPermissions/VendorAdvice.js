@@ -1,6 +1,5 @@
 import Banner from 'common/Banner/Banner';
-import useAsyncAction from 'hooks/useAsyncAction';
-import useServices from 'hooks/useServices';
+import useOpenSettings from 'common/SystemSettings/useOpenSettings';
 import strings from 'localization/strings';
 
 const text = strings.onboarding.vendorAdvice;
@@ -21,8 +20,7 @@ const ADVICE_BY_MANUFACTURER = {
 
 /** Names the vendor's own background restrictions, whose state no API reports. */
 const VendorAdvice = ({manufacturer}) => {
-  const {linking} = useServices();
-  const [openSettings] = useAsyncAction(linking.openSettings);
+  const openSettings = useOpenSettings();
   const advice = ADVICE_BY_MANUFACTURER[manufacturer];
 
   return advice ? (

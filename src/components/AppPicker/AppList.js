@@ -80,7 +80,11 @@ const AppList = ({rows, draft, hasApps}) => {
       ListHeaderComponent={StrictModeNotice}
       ListEmptyComponent={
         <StateMessage
-          illustration={<Fox stage={4} size={132} />}
+          illustration={
+            <View style={styles.emptyIllustration}>
+              <Fox stage={4} size={112} />
+            </View>
+          }
           title={hasApps ? text.noResultsTitle : text.noAppsTitle}
           message={hasApps ? text.protectedApps : text.noAppsMessage}
         />

@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
+import useIsKeyboardVisible from 'common/KeyboardVisibility/useIsKeyboardVisible';
+import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import {groupApps} from 'domain/androidSelection';
 import useAsyncAction from 'hooks/useAsyncAction';
 import {saveBlockedSet} from 'store/settings/settingsThunks';
@@ -15,6 +17,8 @@ import useSelectionDraft from './useSelectionDraft';
 const SelectionEditor = ({apps}) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const draft = useSelectionDraft(apps);
   const [query, setQuery] = useState('');
   const [isSaved, setIsSaved] = useState(false);
@@ -41,12 +45,15 @@ const SelectionEditor = ({apps}) => {
       isScrollable={false}
       hasPadding={false}
       footer={
-        <SaveBar
-          apps={apps}
-          selection={draft.selection}
-          isSaving={isSaving}
-          onSave={saveSelection}
-        />
+        // Together with the keyboard, it would cover the search results.
+        isShortWindow && isKeyboardVisible ? null : (
+          <SaveBar
+            apps={apps}
+            selection={draft.selection}
+            isSaving={isSaving}
+            onSave={saveSelection}
+          />
+        )
       }>
       <SearchField query={query} onChangeQuery={setQuery} />
       <AppList rows={rows} draft={draft} hasApps={apps.length > 0} />

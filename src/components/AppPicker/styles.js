@@ -30,6 +30,11 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
   },
   groupRow: {borderBottomWidth: 1, borderColor: colors.border},
   appIcon: {width: APP_ICON_SIZE, height: APP_ICON_SIZE},
+  emptyIllustration: {
+    padding: spacing.lg,
+    borderRadius: radius.pill,
+    backgroundColor: colors.positiveSurface,
+  },
   footnote: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   saveBar: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   selectedCount: {flex: 1},

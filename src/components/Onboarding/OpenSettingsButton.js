@@ -1,11 +1,9 @@
 import Button from 'common/Button/Button';
-import useAsyncAction from 'hooks/useAsyncAction';
-import useServices from 'hooks/useServices';
+import useOpenSettings from 'common/SystemSettings/useOpenSettings';
 import strings from 'localization/strings';
 
 const OpenSettingsButton = () => {
-  const {linking} = useServices();
-  const [openSettings] = useAsyncAction(() => linking.openSettings());
+  const openSettings = useOpenSettings();
 
   return (
     <Button

@@ -1,6 +1,6 @@
 import {Pressable, View} from 'react-native';
+import useOpenUrl from 'common/ExternalLink/useOpenUrl';
 import {TextCaption} from 'common/Text/Text';
-import useAsyncAction from 'hooks/useAsyncAction';
 import useServices from 'hooks/useServices';
 import strings from 'localization/strings';
 import styles from './styles';
@@ -8,8 +8,8 @@ import styles from './styles';
 const DOCUMENT_NAMES = ['terms', 'privacy'];
 
 const LegalLinks = () => {
-  const {legalUrls, linking} = useServices();
-  const [openUrl] = useAsyncAction(linking.openUrl);
+  const {legalUrls} = useServices();
+  const openUrl = useOpenUrl();
 
   return (
     <View style={styles.legalLinks}>
@@ -20,7 +20,7 @@ const LegalLinks = () => {
           onPress={() => openUrl(legalUrls[name])}
           style={({pressed}) => [styles.legalLink, pressed && styles.pressed]}>
           <TextCaption style={styles.legalText}>
-            {strings.auth[name]}
+            {strings.paywall[name]}
           </TextCaption>
         </Pressable>
       ))}

@@ -21,7 +21,7 @@ const SignedOutOverride = () => {
     return (
       <Pill
         icon="shield-lock"
-        label={strings.auth.formatStrictModeEnd(
+        label={strings.home.formatStrictUntil(
           strings.time.formatDateTime(strictEndTime),
         )}
         style={styles.strictMode}
@@ -40,7 +40,7 @@ const SignedOutOverride = () => {
           ? strings.auth.formatOverrideCountdown(
               strings.time.formatCountdown(remainingSeconds),
             )
-          : strings.auth.formatOverridesLeft(remainingCount)
+          : strings.home.formatOverrideLink(remainingCount)
       }
       onPress={() => navigation.navigate(ROUTE_OVERRIDE)}
     />

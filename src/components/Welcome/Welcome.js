@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from 'common/Button/Button';
-import Introduction from 'common/IllustratedScreen/Introduction';
-import useIsCompactHeight from 'common/IllustratedScreen/useIsCompactHeight';
 import Screen from 'common/Screen/Screen';
+import ScreenIntro from 'common/ScreenIntro/ScreenIntro';
+import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import SignInButton from 'common/SignInButton/SignInButton';
 import SignInProblem from 'common/SignInProblem/SignInProblem';
 import useAsyncAction from 'hooks/useAsyncAction';
@@ -15,6 +15,7 @@ import {signInWithProvider} from 'store/auth/authThunks';
 import {selectHasBlockedSet} from 'store/settings/settingsSelectors';
 import LegalLinks from './LegalLinks';
 import SignedOutOverride from './SignedOutOverride';
+import StatusBarBackdrop from './StatusBarBackdrop';
 import styles from './styles';
 import WelcomeHero from './WelcomeHero';
 
@@ -24,7 +25,7 @@ const Welcome = ({navigation}) => {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const hasBlockedSet = useSelector(selectHasBlockedSet);
-  const isCompactHeight = useIsCompactHeight();
+  const isShortWindow = useIsShortWindow();
   const [lastProvider, setLastProvider] = useState(null);
   const [error, setError] = useState(null);
 
@@ -44,22 +45,23 @@ const Welcome = ({navigation}) => {
 
   return (
     <Screen
+      header={<StatusBarBackdrop />}
       hasPadding={false}
       edges={['bottom']}
       statusBarStyle="light-content">
       <WelcomeHero />
-      <View style={[styles.content, isCompactHeight && styles.compactContent]}>
-        <Introduction
+      <View style={[styles.content, isShortWindow && styles.compactContent]}>
+        <ScreenIntro
           title={strings.auth.promise}
           message={hasBlockedSet ? strings.auth.blockingContinues : explanation}
         />
-        <View style={isCompactHeight ? styles.compactActions : styles.actions}>
+        <View style={isShortWindow ? styles.compactActions : styles.actions}>
           <SignInProblem error={error} />
           {PROVIDERS.map(provider => (
             <SignInButton
               key={provider}
               provider={provider}
-              isCompact={isCompactHeight}
+              isCompact={isShortWindow}
               isLoading={isPending && provider === lastProvider}
               disabled={!isOnline || (isPending && provider !== lastProvider)}
               onPress={() => signIn(provider)}
@@ -69,7 +71,7 @@ const Welcome = ({navigation}) => {
             variant="secondary"
             icon="email-outline"
             label={strings.auth.continueWithEmail}
-            isCompact={isCompactHeight}
+            isCompact={isShortWindow}
             disabled={!isOnline || isPending}
             onPress={openEmailEntry}
           />

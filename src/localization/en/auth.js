@@ -2,14 +2,9 @@ export default {
   promise: 'Read a page.\nEarn your scroll.',
   explanation:
     'Your apps stay locked until you read.\nWhat you read stays on your phone.',
-  blockingContinues: "Blocking continues while you're signed out.",
+  blockingContinues: 'Blocking continues while signed out.',
   continueWithEmail: 'Continue with Email',
-  formatOverridesLeft: count =>
-    `Emergency Override · ${count === 0 ? 'none' : count} left`,
   formatOverrideCountdown: countdown => `Emergency Override · ${countdown}`,
-  formatStrictModeEnd: time => `Strict Mode until ${time}`,
-  terms: 'Terms of Use',
-  privacy: 'Privacy Policy',
 
   connectTitle: 'Connect to sign in',
   offline: "You're offline right now.",
@@ -26,7 +21,7 @@ export default {
 
   codeTitle: 'Check your email',
   codeSentTo: 'Enter the code we sent to',
-  codeNotSentTo: "It's too soon for a new code. Enter the last one sent to",
+  codeNotSentTo: "It's too soon for a new code.\nEnter the last one we sent to",
   codeLabel: 'Six-digit code',
   checkingCode: 'Checking your code…',
   codeHint: "Can't find it? Look in your spam folder.",

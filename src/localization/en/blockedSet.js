@@ -35,7 +35,7 @@ export default {
     selectedCount > 0
       ? `${selectedCount} of ${formatApps(appCount)}`
       : formatApps(appCount),
-  wholeCategory: 'All, and any you install later',
+  wholeCategory: 'Includes new installs',
   formatSelectedCount: count => `${formatApps(count)} selected`,
   selectionRequired: 'Choose at least one app',
   lockedByStrictMode: 'Kept by Strict Mode',
@@ -49,7 +49,7 @@ export default {
   noResultsTitle: 'No app by that name',
   protectedApps: 'Phone, Settings and emergency apps always stay open.',
   discardTitle: 'Discard your changes?',
-  discardMessage: "The apps you chose haven't been saved.",
+  discardMessage: 'Your list will stay as it was.',
   discard: 'Discard changes',
   keepEditing: 'Keep editing',
 };

@@ -8,26 +8,26 @@ export default {
     title: 'Pages open your apps',
     read: {
       title: 'Read',
-      subtitle: 'Finish a page of a printed book, then scan it.',
+      subtitle: 'Scan the page you just finished.',
     },
     earn: {
       title: 'Earn',
       formatSubtitle: minutes =>
-        `Answer one question to get ${common.formatMinutes(minutes)}.`,
+        `A right answer earns ${common.formatMinutes(minutes)}.`,
     },
     scroll: {
       title: 'Scroll',
-      subtitle: 'Your apps open by themselves, until the time is spent.',
+      subtitle: 'Apps open until the time is spent.',
     },
   },
 
   screenTime: {
     title: 'Turn on blocking',
     message:
-      "Foxleaf uses your iPhone's own Screen Time. Your activity stays on this phone.",
+      "Foxleaf uses Apple's Screen Time.\nYour activity stays on this phone.",
     refusedTitle: 'Screen Time is off',
     refusedMessage:
-      "Blocking can't work without Screen Time access. Try again, or turn it on for Foxleaf in Settings.",
+      "Blocking can't work without it. Try again, or turn it on in Settings.",
   },
 
   permissions: {
@@ -65,7 +65,7 @@ export default {
   },
 
   vendorAdvice: {
-    title: 'One more step on this phone',
+    title: 'Keep it running',
     xiaomi:
       'In Foxleaf\'s settings, turn on Autostart. Then, under Other permissions, allow "Display pop-up windows while running in the background".',
     samsung:
@@ -78,12 +78,11 @@ export default {
 
   apps: {
     title: 'Choose apps to lock',
-    message:
-      'Start with the ones you open without thinking. You can change them later.',
+    message: 'Start with the ones you open most.\nYou can change them later.',
     choose: 'Choose apps',
     emptyTitle: 'Nothing chosen yet',
-    emptySubtitle: 'Pick at least one app or category.',
-    chosenSubtitle: 'Locked until you read',
+    emptySubtitle: 'Apps, or whole categories.',
+    chosenSubtitle: 'Locked until you read.',
   },
 
   camera: {
@@ -93,14 +92,14 @@ export default {
     privacySubtitle: 'Each is read on this phone, then deleted.',
     deniedTitle: 'The camera is off',
     deniedMessage:
-      "You'll need it to earn time. Turn it on in Settings now, or when you scan your first page.",
+      "You'll need it to earn time. Turn it on now, or at your first scan.",
   },
 
   name: {
     title: 'Name your fox',
     message: 'It grows with every page you finish.',
     label: "Fox's name",
-    placeholder: 'Type a name, or pick one',
+    placeholder: 'Type or pick one',
     suggestions: ['Juniper', 'Maple', 'Fable'],
     finish: 'Start reading',
   },

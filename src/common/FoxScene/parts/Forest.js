@@ -6,8 +6,8 @@ const TREES = [
   {x: -120, scale: 1.1},
   {x: -62, scale: 0.8},
   {x: -26, scale: 1.3},
-  {x: 14, scale: 0.9},
-  {x: 338, scale: 1.15},
+  {x: 12, scale: 1.15},
+  {x: 338, scale: 1.45},
   {x: 380, scale: 0.8},
   {x: 424, scale: 1.3},
   {x: 480, scale: 0.9},
@@ -23,7 +23,7 @@ const Forest = () => {
           <Path
             key={x}
             d={TREE_PATH}
-            transform={`translate(${x} 190) scale(${scale})`}
+            transform={`translate(${x} 204) scale(${scale})`}
           />
         ))}
         <Path d="M-800 200L-160 190Q-10 168 130 190T500 184L1150 200V240H-800Z" />

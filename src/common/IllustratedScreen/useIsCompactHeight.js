@@ -1,8 +1,0 @@
-import {useWindowDimensions} from 'react-native';
-
-const MIN_REGULAR_HEIGHT = 700;
-
-const useIsCompactHeight = () =>
-  useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-
-export default useIsCompactHeight;
