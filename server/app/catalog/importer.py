@@ -16,7 +16,7 @@ from app.catalog.row_writer import write_rows
 from app.catalog.search_index import rebuild_search_index
 from app.database import CONNECT_TIMEOUT_SECONDS, build_engine_url
 
-BATCH_RECORD_COUNT = 5000
+BATCH_RECORD_COUNT = 2000
 MAX_REPORTED_BAD_LINES = 10
 IMPORT_LOCK_KEY = "catalog_import"
 
