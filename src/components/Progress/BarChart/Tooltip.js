@@ -1,0 +1,33 @@
+import {View} from 'react-native';
+import {TextCaption, TextLabel} from 'common/Text/Text';
+import {PLOT_HEIGHT} from './geometry';
+import useStyles from './styles';
+
+const TEXT_PROPS = {
+  color: 'onInverseSurface',
+  align: 'center',
+  maxFontSizeMultiplier: 1.5,
+};
+
+/** Sits above `y`, and spans `xFraction` (0 to 1) of the plot's width. */
+const Tooltip = ({title, message, xFraction, y}) => {
+  const styles = useStyles();
+
+  // The two spacers keep the tooltip inside the card without measuring it.
+  return (
+    <View aria-hidden style={styles.tooltipArea}>
+      <View style={[styles.tooltipRow, {bottom: PLOT_HEIGHT - y}]}>
+        <View style={{flexGrow: xFraction}} />
+        <View style={styles.tooltip}>
+          <TextCaption {...TEXT_PROPS} style={styles.axisLabel}>
+            {title}
+          </TextCaption>
+          <TextLabel {...TEXT_PROPS}>{message}</TextLabel>
+        </View>
+        <View style={{flexGrow: 1 - xFraction}} />
+      </View>
+    </View>
+  );
+};
+
+export default Tooltip;

@@ -1,0 +1,3 @@
+const roundToMinutes = seconds => Math.round(seconds / 60);
+
+export default roundToMinutes;
