@@ -10,7 +10,7 @@ const MAX_NUMERIC_TITLE_LENGTH = 8;
 const PRINTED_ISBN_13 = /9[ \p{Pd}]*7[89](?:[ \p{Pd}]*[\dOIl]){10}/gu;
 // One in eleven numbers passes the ISBN-10 check, so the label is required.
 const PRINTED_ISBN_10 =
-  /SBN(?:[ \p{Pd}]?10[:\s])?[:\s]*((?:[\dOIl][ \p{Pd}]*){9}[\dOIlXx])(?!\p{Pd}?\d)/gu;
+  /SBN(?:[ \p{Pd}]?10[:\s])?[:\s]*(?!97[89])((?:[\dOIl][ \p{Pd}]*){9}[\dOIlXx])(?!\p{Pd}?\d)/gu;
 
 const sumWeightedDigits = (digits, getWeight) =>
   [...digits].reduce(
