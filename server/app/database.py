@@ -10,7 +10,9 @@ DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutE
 
 # Every timeout is below the app's 10 s request timeout, so that an outage is reported as a 503.
 CONNECT_TIMEOUT_SECONDS = 3
+POOL_TIMEOUT_SECONDS = 3
 STATEMENT_TIMEOUT_MILLISECONDS = 5000
+
 KEEPALIVE_IDLE_SECONDS = 30
 
 
@@ -34,7 +36,7 @@ def create_database_engine(settings: CoreSettings) -> AsyncEngine:
         async_creator=lambda: open_connection(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_timeout=CONNECT_TIMEOUT_SECONDS,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
     )

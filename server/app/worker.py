@@ -11,6 +11,7 @@ from arq import Retry, Worker, cron, func
 from arq.typing import WorkerCoroutine
 from redis import RedisError
 
+from app.background_tasks import run_background_task
 from app.config import ProductionSettings, load_settings
 from app.database import DATABASE_OUTAGE_ERRORS
 from app.errors import UpstreamError
@@ -89,12 +90,15 @@ async def process_jobs(settings: ProductionSettings, services: Services) -> None
 
 
 async def run_worker(settings: ProductionSettings) -> None:
-    async with open_production_services(settings) as services:
-        task = asyncio.create_task(process_jobs(settings, services))
-        for signal_number in (signal.SIGINT, signal.SIGTERM):
-            asyncio.get_running_loop().add_signal_handler(signal_number, task.cancel)
-        with suppress(asyncio.CancelledError):
-            await task
+    stop_event = asyncio.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
+    async with (
+        open_production_services(settings) as services,
+        run_background_task(process_jobs(settings, services)) as task,
+    ):
+        task.add_done_callback(lambda _: stop_event.set())
+        await stop_event.wait()
 
 
 if __name__ == "__main__":

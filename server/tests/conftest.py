@@ -20,7 +20,7 @@ from app.keyring import Keyring
 from app.services import Services
 from dev.database import create_temporary_database
 from dev.stand_ins import InProcessJobQueue, LoggingMailer
-from tests.support.api import open_client
+from tests.support.api import WAIT_TIMEOUT_SECONDS, open_client
 from tests.support.database import delete_all_rows
 from tests.support.environment import build_environment
 
@@ -57,7 +57,9 @@ def settings(environment):
 
 
 @pytest.fixture
-async def engine(settings):
+async def engine(settings, monkeypatch):
+    # On a busy machine, concurrency tests queue for a connection longer than production allows.
+    monkeypatch.setattr("app.database.POOL_TIMEOUT_SECONDS", WAIT_TIMEOUT_SECONDS)
     engine = create_database_engine(settings)
     await delete_all_rows(engine)
     yield engine

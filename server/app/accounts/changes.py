@@ -7,13 +7,14 @@ database, so duplicated or merged notifications are harmless.
 import asyncio
 import logging
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
+from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
 import psycopg
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.background_tasks import run_background_task
 from app.database import open_connection
 
 CHANNEL = "account_changes"
@@ -67,10 +68,5 @@ class AccountChangeListener:
 @asynccontextmanager
 async def listen_for_account_changes(database_url: str) -> AsyncIterator[AccountChangeListener]:
     listener = AccountChangeListener()
-    task = asyncio.create_task(listener.receive_notifications(database_url))
-    try:
+    async with run_background_task(listener.receive_notifications(database_url)):
         yield listener
-    finally:
-        task.cancel()
-        with suppress(asyncio.CancelledError):
-            await task

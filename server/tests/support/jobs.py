@@ -1,12 +1,12 @@
 """Fixtures for tests of the real queue and worker. They are skipped without REDIS_URL."""
 
-import asyncio
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 from dataclasses import replace
 
 import pytest
 from redis.asyncio import Redis
 
+from app.background_tasks import run_background_task
 from app.jobs.queue import RedisJobQueue, create_redis_client
 from app.mail.smtp import SmtpMailer
 from app.worker import process_jobs
@@ -37,12 +37,5 @@ async def open_queued_services(settings, services):
         await redis.connection_pool.disconnect()
 
 
-@asynccontextmanager
-async def run_worker(services):
-    task = asyncio.create_task(process_jobs(services.settings, services))
-    try:
-        yield
-    finally:
-        task.cancel()
-        with suppress(asyncio.CancelledError):
-            await task
+def run_worker(services):
+    return run_background_task(process_jobs(services.settings, services))
