@@ -1,5 +1,9 @@
+// Babel expands \p{L} to a pattern that is several times slower on Hermes.
+const LATIN_WORD_PATTERN = /[a-zß-öø-ɏḀ-ỿ]+/g;
+
 /** Returns the lowercased words of `text`, without digits or punctuation. */
-export const splitWords = text => text.toLowerCase().match(/\p{L}+/gu) ?? [];
+export const splitWords = text =>
+  text.toLowerCase().match(LATIN_WORD_PATTERN) ?? [];
 
 /** Parses a list of words separated by whitespace. */
 export const createWordSet = text => new Set(text.trim().split(/\s+/));

@@ -11,14 +11,15 @@ const MIN_HEIGHT_RATIO = 0.5;
 const MIN_DROP_CAPITAL_SPACING_RATIO = 1.25;
 
 const measureColumn = lines => {
-  const spacedLines = lines.map((line, index) => ({
+  const spacedLines = lines.slice(1).map((line, index) => ({
     text: line.text,
-    spacing: index === 0 ? getHeight(line) : line.top - lines[index - 1].top,
+    spacing: line.top - lines[index].top,
   }));
   return {
     width: getWidth(getMedianLine(lines, getWidth)),
     height: getHeight(getMedianLine(lines, getHeight)),
-    spacing: getMedianLine(spacedLines, line => line.spacing).spacing,
+    spacing:
+      getMedianLine(spacedLines, line => line.spacing)?.spacing ?? Infinity,
   };
 };
 

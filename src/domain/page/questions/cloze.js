@@ -1,6 +1,5 @@
 import {sortBy, sumBy} from '../collections';
 import {BLANK, DISTRACTOR_COUNT} from '../constants';
-import {getStem, splitWords} from '../words';
 import {arrangeChoices} from './choices';
 import {getDistractorCost, selectDistractors} from './distractors';
 import {balanceQuotes} from './quotes';
@@ -52,7 +51,7 @@ const getAnswerCost = ({
   COSTS.interrogativeSentence * sentence.text.includes('?');
 
 const createCandidate = (answer, {nouns, language}) => {
-  const sentenceStems = splitWords(answer.sentence.text).map(getStem);
+  const sentenceStems = answer.sentence.stems;
   if (sentenceStems.filter(stem => stem === answer.stem).length > 1) {
     return null;
   }

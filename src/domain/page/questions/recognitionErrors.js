@@ -6,6 +6,8 @@ const MALFORMED_TEXT_PATTERNS = [
   /[a-z]\d|\d(?!(?:st|nd|rd|th|s)\b)[a-z]/gi,
   // A capital in a word, other than in names such as McCoy.
   /[a-z](?<!\b(?:Mc|Mac|De|Le))[A-Z]|[A-Z]{2}[a-z]{2}/g,
+  // The full stop of a title, read as a comma.
+  /\b(?:Mrs?|Dr|St),/g,
   // A stray, doubled or unspaced punctuation mark.
   / [.,]|[,;:][.,;:!?]|[.!?]\.|[,;:!?][a-zA-Z]|[a-z]{2}\.[a-zA-Z]/g,
   /[a-z]- |[,.;]-(?!-)|[a-z]["“”‘][a-z]| ['‘’"] /g,

@@ -1,5 +1,5 @@
 import {sortBy} from '../collections';
-import {createWordSet, hasSentenceEnding} from '../words';
+import {createWordSet, getStem, hasSentenceEnding, splitWords} from '../words';
 
 export const MAX_SENTENCE_WORD_COUNT = 45;
 
@@ -9,7 +9,7 @@ const ABBREVIATIONS = createWordSet(`
   bzw vgl ca
 `);
 
-const TOKEN_PATTERN = /(\p{L}+(?:['’-]\p{L}+)*)|\d+|\S/gu;
+const TOKEN_PATTERN = /(\p{L}+(?:['’-]\p{L}+)*)|\d\w*|\S/gu;
 const BOUNDARY_TOKEN = {text: '', normalized: '', isWord: false};
 
 // French sets a space before the closing guillemet.
@@ -108,6 +108,7 @@ export const splitSentences = pageText =>
         ...sentence,
         tokens,
         words: tokens.filter(token => token.isWord),
+        stems: splitWords(text).map(getStem),
         wordCount: countWords(text),
         isComplete:
           (hasPreviousClause || startsWithCapital(text)) &&

@@ -3,13 +3,22 @@ import {DISTRACTOR_COUNT} from '../constants';
 import {getStem} from '../words';
 import {arrangeChoices} from './choices';
 
-const ABSTRACT_ANSWER_COST = 3;
+// Each occurrence of a word on the page lowers its cost by one.
+const COSTS = {abstractAnswer: 3, uncategorizedAnswer: 1, misreadSentence: 2};
+
+// A misreading can be another rare word, but is seldom a categorized one.
+const isReliablyRead = ({
+  sentence,
+  occurrenceCount,
+  isInVocabulary,
+  category,
+}) =>
+  !sentence.hasError ||
+  occurrenceCount > 1 ||
+  (isInVocabulary && category !== 'unknown');
 
 // A name would stand out among the common nouns that serve as distractors.
-const canBeAnswer = noun =>
-  noun.category !== 'name' &&
-  (!noun.sentence.hasError ||
-    (noun.isInVocabulary && noun.occurrenceCount > 1));
+const canBeAnswer = noun => noun.category !== 'name' && isReliablyRead(noun);
 
 const findAbsentWords = ({language, wordCounts, nouns}, getRandomNumber) => {
   const pageStems = new Set([...wordCounts.keys()].map(getStem));
@@ -24,8 +33,10 @@ const findAbsentWords = ({language, wordCounts, nouns}, getRandomNumber) => {
 export const createWordRecall = (page, getRandomNumber) => {
   const [answer] = sortBy(
     page.answers.filter(canBeAnswer),
-    ({category, occurrenceCount}) =>
-      ABSTRACT_ANSWER_COST * (category === 'abstract') -
+    ({category, occurrenceCount, sentence}) =>
+      COSTS.abstractAnswer * (category === 'abstract') +
+      COSTS.uncategorizedAnswer * (category === 'unknown') +
+      COSTS.misreadSentence * sentence.hasError -
       occurrenceCount +
       getRandomNumber(),
   );

@@ -83,7 +83,8 @@ export const IDIOMS = new Set(
   lowered voice, in voice, opened mouth, paid attention, tell truth,
   told truth, broke silence, broke heart, into tears, on heels, at heels,
   in habit, took trouble, in light, to surface, on surface, by chance,
-  on occasion, in spirits, in words, in terms, under circumstances
+  on occasion, in spirits, in words, in terms, under circumstances,
+  on increase, on alert, on verge, on brink, on lookout, in stride, at mercy
   `
     .split(',')
     .map(pair => pair.trim()),
