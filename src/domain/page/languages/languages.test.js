@@ -78,7 +78,9 @@ describe('Spanish', () => {
   });
 
   test('does not take the verb after an object pronoun for a noun', () => {
-    expect(getBlankForms(spanish, 'Siempre la miraba.')).toEqual({});
+    expect(
+      getBlankForms(spanish, 'Siempre la miraba, y yo la quiero.'),
+    ).toEqual({});
   });
 
   test('takes no answer from a dialogue tag', () => {

@@ -24,6 +24,7 @@ const FORMS_BY_ENDING = new Map([
 // "la", "los" and "las" are also pronouns that precede a verb.
 const VERB_PATTERN =
   /(?:aban?|aron|ieron|ó|mente|^(?:ten|hab|ve|quer|hac|sab|conoc|segu|pon)ían?)$/;
+const PREVERBAL_WORDS = createWordSet('yo tú él ella no me te se nos quien');
 const PRENOMINAL_ADJECTIVE_PATTERN =
   /^(?:gran|grandes?|pobres?|(?:mejor|peor|mayor|menor)(?:es)?|buen|primer|(?:buen|mal|viej|nuev|pequeñ|larg|primer|segund|últim|mism|propi|únic|antigu|hermos|verdader|alt|ciert|sol|poc)[oa]s?)$/;
 
@@ -45,6 +46,7 @@ const parseNoun = token => {
   }
   return form &&
     !VERB_PATTERN.test(token.normalized) &&
+    !PREVERBAL_WORDS.has(token.previous.previous.normalized) &&
     !PRENOMINAL_ADJECTIVE_PATTERN.test(token.normalized)
     ? {token, blankForm: form, forms: [form]}
     : null;

@@ -60,7 +60,7 @@ export const VAGUE_NOUNS = createWordSet(`
   today tomorrow yesterday tonight morning evening afternoon night hour day
   week month year yard inch inches mile quarter direction distance person
   subject question doubt sight little single fourth fifth round right reverse
-  worse worst better eldest utmost
+  worse worst better eldest utmost truth
 `);
 
 /** Nouns so frequent in prose that they are anyone's first guess. */
@@ -80,11 +80,12 @@ export const IDIOMS = new Set(
   shook hands, clapped hands, shrugged shoulders, over shoulder,
   cleared throat, held breath, caught breath, under breath, drew breath,
   took breath, lost temper, on knees, to knees, raised eyebrows, raised voice,
-  lowered voice, in voice, opened mouth, paid attention, tell truth,
-  told truth, broke silence, broke heart, into tears, on heels, at heels,
+  lowered voice, in voice, opened mouth, paid attention,
+  broke silence, broke heart, into tears, on heels, at heels,
   in habit, took trouble, in light, to surface, on surface, by chance,
   on occasion, in spirits, in words, in terms, under circumstances,
-  on increase, on alert, on verge, on brink, on lookout, in stride, at mercy
+  on increase, on alert, on verge, on brink, on lookout, in stride, at mercy,
+  on guard
   `
     .split(',')
     .map(pair => pair.trim()),
