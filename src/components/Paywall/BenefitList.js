@@ -25,7 +25,7 @@ const BenefitList = () => {
           key={icon}
           role="listitem"
           style={[styles.benefit, {flexBasis: MIN_COLUMN_WIDTH * fontScale}]}>
-          <IconTile icon={icon} tone={tone} size={48} />
+          <IconTile icon={icon} tone={tone} size={44} />
           <TextLabel align="center">{label}</TextLabel>
         </View>
       ))}

@@ -1,11 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
 import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Banner from 'common/Banner/Banner';
 import Button from 'common/Button/Button';
 import {TextCaption} from 'common/Text/Text';
 import strings from 'localization/strings';
+import ReplaceBookButton from './ReplaceBookButton';
 import useStyles from './styles';
 
-const CheckoutFooter = ({plan, checkout, onClose}) => {
+const PrimaryAction = ({planSelection, checkout}) => {
+  const navigation = useNavigation();
+  const {status, selectedPlan, reloadPlans} = planSelection;
+
+  if (checkout.isAwaitingApproval) {
+    return (
+      <Button label={strings.common.done} onPress={() => navigation.goBack()} />
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <Button
+        icon="refresh"
+        label={strings.common.retry}
+        onPress={reloadPlans}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={strings.paywall.subscribe}
+        isLoading={checkout.isPurchasing}
+        disabled={!selectedPlan || !checkout.isOnline || checkout.isRestoring}
+        onPress={() => checkout.startPurchase(selectedPlan.id)}
+      />
+      <TextCaption align="center">
+        {selectedPlan
+          ? strings.paywall.formatRenewal(selectedPlan)
+          : strings.paywall.awaitingPrices}
+      </TextCaption>
+    </>
+  );
+};
+
+const CheckoutFooter = ({planSelection, checkout, canReplaceBook}) => {
   const styles = useStyles();
   const {notice} = checkout;
   // Banner announces only warnings and errors.
@@ -14,23 +51,8 @@ const CheckoutFooter = ({plan, checkout, onClose}) => {
   return (
     <>
       {notice ? <Banner {...notice} style={styles.notice} /> : null}
-      {checkout.isAwaitingApproval ? (
-        <Button label={strings.common.done} onPress={onClose} />
-      ) : (
-        <>
-          <Button
-            label={strings.paywall.subscribe}
-            isLoading={checkout.isPurchasing}
-            disabled={!plan || !checkout.isOnline || checkout.isRestoring}
-            onPress={() => checkout.startPurchase(plan.id)}
-          />
-          <TextCaption align="center" maxFontSizeMultiplier={1.3}>
-            {plan
-              ? strings.paywall.formatRenewal(plan)
-              : strings.paywall.awaitingPrices}
-          </TextCaption>
-        </>
-      )}
+      <PrimaryAction planSelection={planSelection} checkout={checkout} />
+      {canReplaceBook ? <ReplaceBookButton disabled={checkout.isBusy} /> : null}
     </>
   );
 };

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Screen from 'common/Screen/Screen';
 import ScreenIntro from 'common/ScreenIntro/ScreenIntro';
@@ -13,10 +13,12 @@ import PaywallHero from './PaywallHero';
 import PendingPurchase from './PendingPurchase';
 import PlanPicker from './PlanPicker';
 import RenewalTerms from './RenewalTerms';
-import ReplaceBookButton from './ReplaceBookButton';
 import useStyles from './styles';
 import useCheckout from './useCheckout';
 import usePlans from './usePlans';
+
+// With larger text the footer could fill a small screen, so it scrolls instead.
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
 
 /**
  * `route.params.reason` is 'strictMode', 'books', 'addBook' or 'charts'. The
@@ -28,7 +30,8 @@ const Paywall = ({navigation, route}) => {
   const isPremium = useSelector(selectIsPremium);
   const planSelection = usePlans();
   const checkout = useCheckout();
-  const closePaywall = () => navigation.goBack();
+  const isFooterFixed =
+    useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
 
   useEffect(() => {
     if (isPremium) {
@@ -38,16 +41,11 @@ const Paywall = ({navigation, route}) => {
   }, [isPremium, navigation]);
 
   const footer = (
-    <>
-      <CheckoutFooter
-        plan={planSelection.selectedPlan}
-        checkout={checkout}
-        onClose={closePaywall}
-      />
-      {reason === 'addBook' ? (
-        <ReplaceBookButton disabled={checkout.isBusy} />
-      ) : null}
-    </>
+    <CheckoutFooter
+      planSelection={planSelection}
+      checkout={checkout}
+      canReplaceBook={reason === 'addBook'}
+    />
   );
 
   return (
@@ -55,8 +53,8 @@ const Paywall = ({navigation, route}) => {
       edges={['bottom']}
       hasPadding={false}
       statusBarStyle="light-content"
-      header={<PaywallHeader checkout={checkout} onClose={closePaywall} />}
-      footer={footer}>
+      header={<PaywallHeader checkout={checkout} onClose={navigation.goBack} />}
+      footer={isFooterFixed ? footer : null}>
       <PaywallHero />
       <View style={styles.body}>
         {checkout.isAwaitingApproval ? (
@@ -72,6 +70,7 @@ const Paywall = ({navigation, route}) => {
             <RenewalTerms />
           </>
         )}
+        {isFooterFixed ? null : footer}
       </View>
     </Screen>
   );

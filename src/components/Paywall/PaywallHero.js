@@ -8,7 +8,7 @@ const CROWNED_STAGE = 5;
 
 const PaywallHero = () => {
   const styles = useStyles();
-  const height = useIsShortWindow() ? 96 : 192;
+  const height = useIsShortWindow() ? 96 : 160;
 
   return (
     <View style={[styles.hero, {height}]}>

@@ -10,14 +10,7 @@ import useStyles, {PLAN_HEIGHT} from './styles';
 const sortByDescendingPrice = plans =>
   [...plans].sort((first, second) => second.priceMicros - first.priceMicros);
 
-const PlanPicker = ({
-  status,
-  plans,
-  selectedPlan,
-  selectPlan,
-  reloadPlans,
-  disabled,
-}) => {
+const PlanPicker = ({status, plans, selectedPlan, selectPlan, disabled}) => {
   const styles = useStyles();
 
   if (status === 'offline') {
@@ -34,7 +27,6 @@ const PlanPicker = ({
         icon="alert-circle"
         tone="danger"
         message={strings.paywall.plansFailed}
-        onRetry={reloadPlans}
       />
     );
   }

@@ -1,27 +1,20 @@
 import useAnnouncement from 'common/Announcement/useAnnouncement';
-import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import IconTile from 'common/IconTile/IconTile';
+import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import {TextBody} from 'common/Text/Text';
-import strings from 'localization/strings';
 import useStyles from './styles';
 
-const PlansUnavailable = ({icon, tone = 'neutral', message, onRetry}) => {
+const PlansUnavailable = ({icon, tone = 'neutral', message}) => {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(message);
 
   return (
-    <Card style={styles.plansUnavailable}>
+    <Card
+      style={[styles.plansUnavailable, !isShortWindow && styles.twoPlanHeight]}>
       <IconTile icon={icon} tone={tone} />
       <TextBody align="center">{message}</TextBody>
-      {onRetry ? (
-        <Button
-          variant="text"
-          icon="refresh"
-          label={strings.common.retry}
-          onPress={onRetry}
-        />
-      ) : null}
     </Card>
   );
 };

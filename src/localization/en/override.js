@@ -21,15 +21,15 @@ export default {
   unlocked: `Your apps are open for ${DURATION}`,
 
   runningTitle: 'Your apps are open',
-  runningMessage: 'The override ends by itself, even if you close Foxleaf.',
+  runningMessage: 'The override ends by itself,\neven if you close Foxleaf.',
   formatCountdownLabel: seconds => `${time.formatTimeLeft(seconds)} left`,
 
   exhaustedTitle: "That's all for today",
   formatExhaustedMessage: resetTime =>
-    `You get ${MAX_OVERRIDES_PER_DAY} new overrides on ${time.formatWeekdayTime(resetTime)}.`,
+    `You get ${MAX_OVERRIDES_PER_DAY} new overrides\non ${time.formatWeekdayTime(resetTime)}.`,
   strictTitle: 'Strict Mode is on',
   formatStrictMessage: endTime =>
-    `Overrides are off until ${time.formatDateTime(endTime)}.`,
+    `Overrides are off until\n${time.formatDateTime(endTime)}.`,
   unverifiedTime: 'Until then, your overrides may come back late.',
   formatReadingHint: secondsPerPage =>
     `One page opens your apps for ${common.formatMinutes(secondsPerPage / 60)}.`,

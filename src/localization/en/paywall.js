@@ -43,7 +43,7 @@ export default {
   formatRenewal: ({id, displayPrice}) =>
     `Renews at ${displayPrice} ${PERIODS[id]}. Cancel anytime.`,
   formatTerms: store =>
-    `You pay through ${STORE_NAMES[store]} when you confirm. Your plan renews automatically unless you cancel it there at least 24 hours before the period ends.`,
+    `Renews automatically unless you cancel in ${STORE_NAMES[store]} at least 24 hours before renewal.`,
   terms: 'Terms of Use',
   privacy: 'Privacy Policy',
   restore: 'Restore',

@@ -31,7 +31,7 @@ export default {
   formatNewEnd: endTime => `New end: ${time.formatDateTime(endTime)}`,
 
   formatConfirmationMessage: endTime =>
-    `Strict Mode will stay on until ${time.formatDateTime(endTime)}. Foxleaf won't let you turn it off before then.`,
+    `Foxleaf won't let you turn it off until\n${time.formatDateTime(endTime)}.`,
   cancel: 'Not yet',
 
   active: 'Locked in',
