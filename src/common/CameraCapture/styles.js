@@ -19,7 +19,7 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.md,
+    padding: spacing.sm,
     backgroundColor: colors.cameraScrim,
   },
   overlay: {

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import BookCover from 'common/BookCover/BookCover';
 import ListRow from 'common/ListRow/ListRow';
@@ -9,6 +10,7 @@ import {selectCurrentBook} from 'store/books/booksSelectors';
 
 const BookCard = () => {
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const book = useSelector(selectCurrentBook);
 
   if (!book) {
@@ -33,7 +35,7 @@ const BookCard = () => {
         left={<BookCover title={book.title} coverUrl={book.coverUrl} />}
         title={book.title}
         subtitle={details}
-        numberOfLines={2}
+        numberOfLines={Math.ceil(fontScale)}
         onPress={() => navigation.navigate(ROUTE_BOOKS)}
       />
     </ListSection>

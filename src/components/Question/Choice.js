@@ -1,12 +1,12 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import Card from 'common/Card/Card';
 import Entrance from 'common/Entrance/Entrance';
 import Icon from 'common/Icon/Icon';
 import {TextBodyLarge, TextLabel} from 'common/Text/Text';
+import {spacing} from 'theme/metrics';
 import useAnimationStyle from 'theme/useAnimationStyle';
 import useStyles from './styles';
-import useIsCompact from './useIsCompact';
 
 const createOffset = translateX => ({transform: [{translateX}]});
 
@@ -29,10 +29,14 @@ const APPEARANCES = {
   incorrect: {color: 'danger', icon: 'close-circle'},
 };
 
+// One point is left over, so that pixel rounding cannot wrap the second column.
+const getColumnWidth = windowWidth =>
+  (windowWidth - 2 * spacing.xl - spacing.md - 1) / 2;
+
 /** `status` is 'neutral', 'correct' or 'incorrect'. */
-const Choice = ({letter, word, status, disabled, onPress}) => {
+const Choice = ({letter, word, status, isCompact, disabled, onPress}) => {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const {width} = useWindowDimensions();
   const shake = useAnimationStyle(SHAKE);
   const {color, icon} = APPEARANCES[status];
   const markerSize = isCompact ? 24 : 32;
@@ -40,7 +44,9 @@ const Choice = ({letter, word, status, disabled, onPress}) => {
   return (
     <Animated.View
       style={[
-        isCompact ? styles.gridCell : styles.listCell,
+        isCompact
+          ? [styles.gridCell, {minWidth: getColumnWidth(width)}]
+          : styles.listCell,
         status === 'incorrect' && shake,
       ]}>
       <Card

@@ -11,7 +11,7 @@ const getChoiceStatus = (index, answer) => {
   return answer.isCorrect ? 'correct' : 'incorrect';
 };
 
-const Choices = ({choices, answer, onChoose}) => {
+const Choices = ({choices, answer, isCompact, onChoose}) => {
   const styles = useStyles();
 
   return (
@@ -21,6 +21,7 @@ const Choices = ({choices, answer, onChoose}) => {
           key={word}
           letter={LETTERS[index]}
           word={word}
+          isCompact={isCompact}
           status={getChoiceStatus(index, answer)}
           disabled={answer !== null}
           onPress={() => onChoose(index)}

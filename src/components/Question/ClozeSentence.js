@@ -3,9 +3,8 @@ import {TextBook} from 'common/Text/Text';
 import {BLANK} from 'domain/page/constants';
 import strings from 'localization/strings';
 import useStyles from './styles';
-import useIsCompact from './useIsCompact';
 
-const MAX_LARGE_SENTENCE_LENGTH = 130;
+const MAX_LARGE_SENTENCE_LENGTH = 115;
 const WORD_GAP = 5;
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -29,10 +28,10 @@ const Blank = ({word, solution, textStyle}) => {
 
 // The words are flex items, because iOS and Android align a View inside a Text
 // differently, and neither rounds the corners of a nested Text.
-const ClozeSentence = ({sentence, solution}) => {
+const ClozeSentence = ({sentence, solution, isCompact}) => {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
-  const isSmall = useIsCompact() || sentence.length > MAX_LARGE_SENTENCE_LENGTH;
+  const isSmall = isCompact || sentence.length > MAX_LARGE_SENTENCE_LENGTH;
   const textStyle = [styles.word, isSmall && styles.smallWord];
   const spokenWord = solution ?? strings.question.spokenBlank;
 

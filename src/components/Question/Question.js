@@ -8,6 +8,7 @@ import {selectSecondsPerPage} from 'store/settings/settingsSelectors';
 import Choices from './Choices';
 import QuestionCard from './QuestionCard';
 import QuizResult from './QuizResult';
+import useIsCompact from './useIsCompact';
 import useQuiz from './useQuiz';
 
 // In a narrower window the reward would wrap the title.
@@ -20,6 +21,7 @@ const Question = ({navigation, route}) => {
   const {question, answer, finalOutcome, submitAnswer} = useQuiz(
     route.params.question,
   );
+  const isCompact = useIsCompact(question);
 
   if (finalOutcome) {
     return <QuizResult outcome={finalOutcome} />;
@@ -41,6 +43,7 @@ const Question = ({navigation, route}) => {
       }>
       <QuestionCard
         question={question}
+        isCompact={isCompact}
         solution={
           answer?.isCorrect ? question.choices[answer.chosenIndex] : null
         }
@@ -48,6 +51,7 @@ const Question = ({navigation, route}) => {
       <Choices
         choices={question.choices}
         answer={answer}
+        isCompact={isCompact}
         onChoose={submitAnswer}
       />
     </Screen>

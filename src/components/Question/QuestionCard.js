@@ -11,12 +11,10 @@ import {selectCompanionStage} from 'store/companion/companionSelectors';
 import ClozeSentence from './ClozeSentence';
 import RecallHint from './RecallHint';
 import useStyles from './styles';
-import useIsCompact from './useIsCompact';
 
 /** `solution` is the chosen word once it has proved correct, or null. */
-const QuestionCard = ({question, solution}) => {
+const QuestionCard = ({question, solution, isCompact}) => {
   const styles = useStyles();
-  const isCompact = useIsCompact();
   const book = useSelector(selectCurrentBook);
   const stage = useSelector(selectCompanionStage);
   const isSecondAttempt = question.attemptNumber === 2;
@@ -50,7 +48,11 @@ const QuestionCard = ({question, solution}) => {
         style={styles.grow}>
         <Card style={[styles.card, !isCompact && styles.regularCard]}>
           {question.kind === 'cloze' ? (
-            <ClozeSentence sentence={question.sentence} solution={solution} />
+            <ClozeSentence
+              sentence={question.sentence}
+              solution={solution}
+              isCompact={isCompact}
+            />
           ) : (
             <RecallHint />
           )}

@@ -1,8 +1,16 @@
 import {useWindowDimensions} from 'react-native';
 
-const MIN_REGULAR_HEIGHT = 740;
+const MIN_REGULAR_HEIGHT = 820;
+const MAX_REGULAR_SENTENCE_LENGTH = 160;
 
-/** Whether the window is too short for a sentence above four rows of choices. */
-const useIsCompact = () => useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+/** Whether the window is too short for `question` above four rows of choices. */
+const useIsCompact = question => {
+  const {height, fontScale} = useWindowDimensions();
+  const sentenceLength = question.sentence?.length ?? 0;
+  return (
+    height / fontScale < MIN_REGULAR_HEIGHT ||
+    sentenceLength > MAX_REGULAR_SENTENCE_LENGTH
+  );
+};
 
 export default useIsCompact;

@@ -8,11 +8,7 @@ import Sheet from 'common/Sheet/Sheet';
 import useAsyncAction from 'hooks/useAsyncAction';
 import strings from 'localization/strings';
 import {ROUTE_ADD_BOOK, ROUTE_PAYWALL} from 'navigation/routes';
-import {
-  selectBooks,
-  selectCanAddBook,
-  selectScannableBooks,
-} from 'store/books/booksSelectors';
+import {selectBooks, selectScannableBooks} from 'store/books/booksSelectors';
 import {changeCurrentBook} from 'store/books/booksThunks';
 
 const BookRow = ({book, isCurrent, isScannable, onPress}) => {
@@ -44,27 +40,19 @@ const BookSheet = ({isVisible, currentBookId, onClose}) => {
   const navigation = useNavigation();
   const books = useSelector(selectBooks);
   const scannableBooks = useSelector(selectScannableBooks);
-  const canAddBook = useSelector(selectCanAddBook);
-
-  const openPaywall = () =>
-    navigation.navigate(ROUTE_PAYWALL, {reason: 'books'});
 
   const [chooseBook] = useAsyncAction(async book => {
     onClose();
     if (scannableBooks.includes(book)) {
       await dispatch(changeCurrentBook(book.id));
     } else {
-      openPaywall();
+      navigation.navigate(ROUTE_PAYWALL, {reason: 'books'});
     }
   });
 
   const handleAddBook = () => {
     onClose();
-    if (canAddBook) {
-      navigation.navigate(ROUTE_ADD_BOOK);
-    } else {
-      openPaywall();
-    }
+    navigation.navigate(ROUTE_ADD_BOOK);
   };
 
   return (

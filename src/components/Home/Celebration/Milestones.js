@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Entrance from 'common/Entrance/Entrance';
 import Icon from 'common/Icon/Icon';
-import {TextSubheading} from 'common/Text/Text';
+import {TextBodyStrong} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {
   selectCompanionName,
@@ -37,12 +37,12 @@ const Milestones = ({credit}) => {
       {milestones.map(({icon, color, message}) => (
         <View key={icon} style={styles.milestone}>
           <Icon name={icon} size={18} color={color} />
-          <TextSubheading
+          <TextBodyStrong
             color={color}
             align="center"
             style={styles.milestoneText}>
             {message}
-          </TextSubheading>
+          </TextBodyStrong>
         </View>
       ))}
     </Entrance>
