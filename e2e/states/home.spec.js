@@ -84,6 +84,7 @@ test('override running', async ({app, page}) => {
   await app.pressButton('Unlock for 5 minutes');
 
   await expect(page.getByText(/^Override – /)).toBeVisible();
+  await expect(page.getByRole('status')).toHaveCount(0);
   await app.captureState('home-override');
 });
 
