@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import CharacterCount from 'common/CharacterCount/CharacterCount';
 import TextField from 'common/TextField/TextField';
 import {MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH} from 'domain/book';
@@ -18,6 +17,7 @@ const BookField = ({form, name, maxCount, ...props}) => {
 
   return (
     <TextField
+      ref={form.inputRefs[name]}
       value={value}
       error={code && getErrorMessage({code})}
       autoCapitalize="words"
@@ -33,34 +33,29 @@ const BookField = ({form, name, maxCount, ...props}) => {
 };
 
 /** `form` is the result of useBookForm. */
-const BookFields = ({form, autoFocus = false, onSubmit}) => {
-  const authorRef = useRef(null);
-
-  return (
-    <>
-      <BookField
-        form={form}
-        name="title"
-        label={text.title}
-        placeholder={text.titlePlaceholder}
-        maxCount={MAX_TITLE_LENGTH}
-        autoFocus={autoFocus}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => authorRef.current.focus()}
-      />
-      <BookField
-        ref={authorRef}
-        form={form}
-        name="author"
-        label={text.author}
-        placeholder={text.authorPlaceholder}
-        maxCount={MAX_AUTHOR_LENGTH}
-        enterKeyHint="done"
-        onSubmitEditing={onSubmit}
-      />
-    </>
-  );
-};
+const BookFields = ({form, autoFocus = false, onSubmit}) => (
+  <>
+    <BookField
+      form={form}
+      name="title"
+      label={text.title}
+      placeholder={text.titlePlaceholder}
+      maxCount={MAX_TITLE_LENGTH}
+      autoFocus={autoFocus}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={() => form.inputRefs.author.current.focus()}
+    />
+    <BookField
+      form={form}
+      name="author"
+      label={text.author}
+      placeholder={text.authorPlaceholder}
+      maxCount={MAX_AUTHOR_LENGTH}
+      enterKeyHint="done"
+      onSubmitEditing={onSubmit}
+    />
+  </>
+);
 
 export default BookFields;

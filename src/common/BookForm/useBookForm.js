@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {validateBook} from 'domain/book';
 import {normalizeText} from 'domain/text';
 
@@ -6,11 +6,13 @@ import {normalizeText} from 'domain/text';
 const useBookForm = defaultValues => {
   const [editedValues, setEditedValues] = useState({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const inputRefs = {title: useRef(null), author: useRef(null)};
   const values = {...defaultValues, ...editedValues};
   const errorCodes = validateBook(values);
 
   return {
     values,
+    inputRefs,
     isEdited: Object.entries(editedValues).some(
       ([name, value]) => normalizeText(value) !== defaultValues[name],
     ),
@@ -22,7 +24,10 @@ const useBookForm = defaultValues => {
       setEditedValues(previousValues => ({...previousValues, [name]: value})),
     submitValues: onValid => {
       setWasSubmitted(true);
-      if (Object.keys(errorCodes).length === 0) {
+      const [invalidName] = Object.keys(errorCodes);
+      if (invalidName) {
+        inputRefs[invalidName].current.focus();
+      } else {
         onValid(values);
       }
     },

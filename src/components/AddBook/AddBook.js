@@ -1,12 +1,11 @@
 import {useEffect, useState} from 'react';
 import BookFields from 'common/BookForm/BookFields';
+import BookPreview from 'common/BookForm/BookPreview';
 import useBookForm from 'common/BookForm/useBookForm';
-import BookScene from 'common/BookScene/BookScene';
 import Button from 'common/Button/Button';
 import DiscardConfirmation from 'common/DiscardConfirmation/DiscardConfirmation';
 import Header from 'common/Header/Header';
 import Screen from 'common/Screen/Screen';
-import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import strings from 'localization/strings';
 import FallbackBanner, {isFallbackStatus} from './FallbackBanner';
 import parseQuery from './parseQuery';
@@ -23,7 +22,6 @@ const text = strings.books;
  */
 const AddBook = ({navigation, route}) => {
   const {nextRoute, replacedBookId, scannedIsbn} = route.params ?? {};
-  const isShortWindow = useIsShortWindow();
   const [queryText, setQueryText] = useState('');
   const [isManual, setIsManual] = useState(false);
   const query = parseQuery(queryText);
@@ -68,9 +66,7 @@ const AddBook = ({navigation, route}) => {
           onChangeText={setQueryText}
         />
       )}
-      {isManual && !isShortWindow ? (
-        <BookScene title={form.values.title} />
-      ) : null}
+      {isManual ? <BookPreview title={form.values.title} /> : null}
       {isFallback ? <FallbackBanner search={search} /> : null}
       {hasForm ? (
         <BookFields form={form} autoFocus={isManual} onSubmit={submitForm} />

@@ -1,15 +1,14 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import BookFields from 'common/BookForm/BookFields';
+import BookPreview from 'common/BookForm/BookPreview';
 import useBookForm from 'common/BookForm/useBookForm';
-import BookScene from 'common/BookScene/BookScene';
 import Button from 'common/Button/Button';
 import DiscardConfirmation from 'common/DiscardConfirmation/DiscardConfirmation';
 import Header from 'common/Header/Header';
 import ListRow from 'common/ListRow/ListRow';
 import ListSection from 'common/ListSection/ListSection';
 import Screen from 'common/Screen/Screen';
-import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import showToast from 'common/Toast/showToast';
 import useAsyncAction from 'hooks/useAsyncAction';
 import strings from 'localization/strings';
@@ -22,7 +21,6 @@ const text = strings.books;
 /** Edits or deletes the book that has `route.params.bookId`. */
 const EditBook = ({navigation, route}) => {
   const dispatch = useDispatch();
-  const isShortWindow = useIsShortWindow();
   const books = useSelector(selectBooks);
   // The screen renders once more after its book is deleted from the store.
   const [book] = useState(books.find(({id}) => id === route.params.bookId));
@@ -58,9 +56,7 @@ const EditBook = ({navigation, route}) => {
           onPress={submitForm}
         />
       }>
-      {isShortWindow ? null : (
-        <BookScene title={form.values.title} coverUrl={book.coverUrl} />
-      )}
+      <BookPreview title={form.values.title} coverUrl={book.coverUrl} />
       <BookFields form={form} onSubmit={submitForm} />
       <ListSection title={text.edit.details}>
         <ListRow

@@ -23,7 +23,7 @@ export default {
     clear: 'Clear search',
     searching: 'Searching',
     scanIsbn: 'Scan the ISBN',
-    scanIsbnHint: 'Take a photo of the back cover',
+    scanIsbnHint: 'From the back cover',
     enterManually: 'Type it in yourself',
     enterManuallyHint: 'All it needs is a title',
     returnToSearch: 'Search instead',
