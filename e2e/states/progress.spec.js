@@ -80,6 +80,7 @@ test('one week', async ({app, page}) => {
 test('one month', async ({app, page}) => {
   await openProgress(app, {isPremium: true, dailyPageCounts: MONTH});
   await page.getByRole('radio', {name: '30 days'}).click();
+  await app.pressButton(/: 44 min earned/);
   await app.captureState('progress-30-days');
 });
 

@@ -24,7 +24,6 @@ const RenameForm = ({name, onChangeName, onSaved}) => {
     <>
       <CompanionNameField
         autoFocus
-        selectTextOnFocus
         value={name}
         error={error}
         onChangeText={handleChangeText}

@@ -40,11 +40,7 @@ const StageCard = ({stage, currentStage}) => {
         width / fontScale < MIN_TWO_COLUMN_WIDTH && styles.wideStage,
         status === 'current' && styles.currentStage,
       ]}>
-      <View
-        style={[
-          styles.portrait,
-          status === 'upcoming' && styles.upcomingPortrait,
-        ]}>
+      <View style={styles.portrait}>
         {status === 'current' ? (
           <Fox stage={stage} size={FOX_SIZE} />
         ) : (

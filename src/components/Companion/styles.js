@@ -1,6 +1,6 @@
 import createThemedStyles from 'theme/createThemedStyles';
 
-export const FOX_SIZE = 116;
+export const FOX_SIZE = 128;
 
 export default createThemedStyles(({colors, radius, spacing}) => ({
   growth: {gap: spacing.sm, paddingTop: spacing.md},
@@ -22,12 +22,10 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
   },
   portrait: {
     alignItems: 'center',
-    marginBottom: spacing.sm,
-    paddingTop: spacing.sm,
+    marginBottom: spacing.xs,
     borderRadius: radius.md,
     backgroundColor: colors.positiveSurface,
   },
-  upcomingPortrait: {backgroundColor: colors.surfacePressed},
   fox: {width: FOX_SIZE, height: FOX_SIZE},
-  badge: {position: 'absolute', top: 6, right: 6},
+  badge: {position: 'absolute', top: spacing.xs, right: spacing.xs},
 }));

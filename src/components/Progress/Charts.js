@@ -6,9 +6,8 @@ import {selectDailyGoalPages} from 'store/settings/settingsSelectors';
 import ChartCard from './BarChart/ChartCard';
 import roundToMinutes from './roundToMinutes';
 
-const GOAL_ICON = {name: 'dots-horizontal', size: 18, color: 'textMuted'};
-const EARNED_ICON = {name: 'circle', size: 10, color: 'chartEarned'};
-const SPENT_ICON = {name: 'circle', size: 10, color: 'chartSpent'};
+const EARNED_COLOR = 'chartEarned';
+const SPENT_COLOR = 'chartSpent';
 
 const text = strings.progress;
 
@@ -27,8 +26,8 @@ const createMinutesColumn = stats => {
     day: stats.day,
     description: text.formatDayMinutes(earnedMinutes, spentMinutes),
     bars: [
-      {value: earnedMinutes, color: EARNED_ICON.color},
-      {value: spentMinutes, color: SPENT_ICON.color},
+      {value: earnedMinutes, color: EARNED_COLOR},
+      {value: spentMinutes, color: SPENT_COLOR},
     ],
   };
 };
@@ -47,15 +46,21 @@ const Charts = ({dayCount}) => {
     <>
       <ChartCard
         title={strings.common.formatPages(sumField('pageCount'))}
-        legend={[{label: text.formatGoal(goalPages), iconProps: GOAL_ICON}]}
+        legend={[
+          {
+            label: text.formatGoal(goalPages),
+            color: 'textMuted',
+            isDashed: true,
+          },
+        ]}
         columns={dailyStats.map(createPagesColumn)}
         goal={goalPages}
       />
       <ChartCard
         title={text.minutes}
         legend={[
-          {label: text.formatEarned(earnedMinutes), iconProps: EARNED_ICON},
-          {label: text.formatSpent(spentMinutes), iconProps: SPENT_ICON},
+          {label: text.formatEarned(earnedMinutes), color: EARNED_COLOR},
+          {label: text.formatSpent(spentMinutes), color: SPENT_COLOR},
         ]}
         columns={dailyStats.map(createMinutesColumn)}
       />

@@ -11,7 +11,7 @@ export default StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
-  narrowStreak: {gap: spacing.xs, paddingLeft: spacing.sm, paddingRight: 0},
+  narrowStreak: {gap: 6, paddingLeft: spacing.sm, paddingRight: 0},
   streakText: {flex: 1},
   narrowCaption: {fontSize: 12},
   emptyScene: {alignSelf: 'stretch', height: 168},

@@ -53,7 +53,10 @@ const BarChart = ({columns, goal = 0}) => {
       </View>
       <View
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-        style={styles.columns}>
+        style={[
+          styles.columns,
+          columns.length > DAYS_IN_WEEK && styles.narrowColumns,
+        ]}>
         <Plot
           width={width}
           columns={columns}

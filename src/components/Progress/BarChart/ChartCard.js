@@ -1,11 +1,11 @@
 import {View} from 'react-native';
 import Card from 'common/Card/Card';
-import Icon from 'common/Icon/Icon';
 import {TextCaption, TextHeading} from 'common/Text/Text';
 import BarChart from './BarChart';
+import LegendMarker from './LegendMarker';
 import useStyles from './styles';
 
-/** Each of `legend` is `{label, iconProps}`. Other props go to BarChart. */
+/** Each of `legend` is `{label, color, isDashed}`. Other props go to BarChart. */
 const ChartCard = ({title, legend, ...props}) => {
   const styles = useStyles();
 
@@ -14,9 +14,9 @@ const ChartCard = ({title, legend, ...props}) => {
       <View style={styles.heading}>
         <TextHeading role="heading">{title}</TextHeading>
         <View accessible style={styles.legend}>
-          {legend.map(({label, iconProps}) => (
+          {legend.map(({label, color, isDashed}) => (
             <View key={label} style={styles.legendItem}>
-              <Icon {...iconProps} />
+              <LegendMarker color={color} isDashed={isDashed} />
               <TextCaption>{label}</TextCaption>
             </View>
           ))}

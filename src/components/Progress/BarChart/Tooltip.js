@@ -12,11 +12,15 @@ const TEXT_PROPS = {
 /** Sits above `y`, and spans `xFraction` (0 to 1) of the plot's width. */
 const Tooltip = ({title, message, xFraction, y}) => {
   const styles = useStyles();
+  const bottom = PLOT_HEIGHT - y;
 
   // The two spacers keep the tooltip inside the card without measuring it.
   return (
     <View aria-hidden style={styles.tooltipArea}>
-      <View style={[styles.tooltipRow, {bottom: PLOT_HEIGHT - y}]}>
+      <View
+        style={[styles.tooltipPointer, {bottom, left: `${xFraction * 100}%`}]}
+      />
+      <View style={[styles.tooltipRow, {bottom}]}>
         <View style={{flexGrow: xFraction}} />
         <View style={styles.tooltip}>
           <TextCaption {...TEXT_PROPS} style={styles.axisLabel}>

@@ -26,6 +26,8 @@ export default createThemedStyles(({colors, fonts, radius, spacing}) => ({
   axisLabel: {fontSize: 11, lineHeight: AXIS_LINE_HEIGHT},
   tick: {position: 'absolute', left: 0, marginTop: -AXIS_LINE_HEIGHT / 2},
   columns: {flex: 1, flexDirection: 'row'},
+  // Leaves room for the last axis label, which is wider than its column.
+  narrowColumns: {marginRight: spacing.sm},
   plot: {position: 'absolute', pointerEvents: 'none'},
   column: {flex: 1, alignItems: 'center', paddingTop: PLOT_HEIGHT + 6},
   dayLabelBox: {width: 56, pointerEvents: 'none'},
@@ -42,8 +44,17 @@ export default createThemedStyles(({colors, fonts, radius, spacing}) => ({
     marginBottom: 6,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
-    borderRadius: radius.md,
+    borderRadius: radius.sm,
     backgroundColor: colors.inverseSurface,
+  },
+  tooltipPointer: {
+    position: 'absolute',
+    width: 8,
+    height: 8,
+    marginLeft: -4,
+    marginBottom: 3,
+    backgroundColor: colors.inverseSurface,
+    transform: [{rotate: '45deg'}],
   },
   tooltipArea: {
     position: 'absolute',

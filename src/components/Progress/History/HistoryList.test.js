@@ -5,6 +5,7 @@ import {
   getHistoryRows,
   renderProgress,
 } from '../../../../__tests__/support/progressSteps';
+import {earnSamplePage} from '../../../../__tests__/support/readingSteps';
 import renderApp from '../../../../__tests__/support/renderApp';
 
 // FlashList's Jest setup measures every row at this height.
@@ -26,6 +27,16 @@ test('groups the pages under their days', async () => {
   expect(screen.getByRole('heading', {name: /^Yesterday/})).toHaveTextContent(
     /1 page/,
   );
+});
+
+test('shows a newly earned page on return', async () => {
+  const app = await renderProgress({dailyPageCounts: [1]});
+  await app.pressButton('Back');
+  await earnSamplePage(app);
+
+  await app.pressButton('Progress');
+
+  expect(getHistoryRows()).toHaveLength(2);
 });
 
 test('loads older pages at the end of the list', async () => {
