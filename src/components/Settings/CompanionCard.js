@@ -29,7 +29,7 @@ const CompanionCard = () => {
         <Fox stage={stage} size={68} />
       </View>
       <View style={styles.fill}>
-        <TextHeading>{name}</TextHeading>
+        <TextHeading maxFontSizeMultiplier={1.5}>{name}</TextHeading>
         <TextCaption>
           {strings.settings.formatCompanionSummary(totalPages)}
         </TextCaption>

@@ -18,12 +18,14 @@ const TimeLeftCard = () => {
   return (
     <View accessible role="timer" style={styles.timeLeftCard}>
       <View style={styles.timeLeftText}>
-        <Pill
-          icon="shield-lock"
-          tone="heroPositive"
-          label={strings.strictMode.active}
-          style={styles.status}
-        />
+        {isShortWindow ? null : (
+          <Pill
+            icon="shield-lock"
+            tone="heroPositive"
+            label={strings.strictMode.active}
+            style={styles.status}
+          />
+        )}
         <TextBody color="onHeroMuted">{strings.strictMode.timeLeft}</TextBody>
         <TextTitle color="onHero">
           {strings.time.formatTimeLeft(remainingSeconds)}

@@ -2,7 +2,7 @@ import {splitGraphemes} from 'unicode-segmenter/grapheme';
 import {PREMIUM_CHART_DAY_COUNT} from 'domain/entitlement';
 import {STRICT_DAY_COUNTS} from 'domain/strictMode';
 
-const MAX_BUTTON_TITLE_LENGTH = 28;
+const MAX_BUTTON_TITLE_LENGTH = 20;
 const PERIODS = {monthly: 'a month', yearly: 'a year'};
 const STORE_NAMES = {appStore: 'the App Store', playStore: 'Google Play'};
 

@@ -22,13 +22,13 @@ export default {
   blocking: {
     title: 'Blocking',
     blockedApps: 'Blocked apps',
-    addOnly: 'Adding only, for now',
+    addOnly: 'Adding only',
     permissions: 'Permissions',
     permissionsApproved: 'All set',
     permissionsMissing: 'Needs attention',
     strictModeOff: 'Lock in, with no overrides',
     formatStrictModeOn: seconds =>
-      `${time.formatTimeLeft(seconds)} left. It can't be turned off early.`,
+      `${time.formatTimeLeft(seconds)} left.\nIt can't be turned off early.`,
     extend: 'Extend Strict Mode',
     formatStrictModeEnd: endTime => `Ends ${time.formatDateTime(endTime)}`,
   },
@@ -36,7 +36,7 @@ export default {
   reading: {
     title: 'Reading',
     dailyGoal: 'Daily goal',
-    goalMessage: 'Applies from today. Earlier days keep their goal.',
+    goalMessage: 'Your new goal applies from today.',
     goalLabel: 'Pages a day',
     goalRange: `${MIN_DAILY_GOAL_PAGES} to ${MAX_DAILY_GOAL_PAGES} pages`,
     decrease: 'One page fewer',
