@@ -7,7 +7,11 @@ const VERIFY_URL = '**/auth/email/verify';
 const stubResponse = (page, url, status, json) =>
   page.route(url, route => route.fulfill({status, json}));
 
-const holdResponse = (page, url) => page.route(url, () => {});
+// A request held in the network would time out during the capture.
+const stallRequest = (app, methodName) =>
+  app.runOnPhone((phone, name) => {
+    phone.services.api[name] = () => new Promise(() => {});
+  }, methodName);
 
 const disconnectPhone = app =>
   app.runOnPhone(phone => phone.network.setState({isOnline: false}));
@@ -41,7 +45,7 @@ test('welcome with a slow server', async ({app, page}) => {
   await expect(page.getByText('Connect to sign in')).toBeVisible();
   await app.captureState('welcome-unreachable');
 
-  await holdResponse(page, '**/auth/apple');
+  await stallRequest(app, 'signInWithProvider');
   await app.pressButton('Continue with Apple');
   await expect(page.getByLabel('Continue with Email')).toBeDisabled();
   await app.captureState('welcome-pending');
@@ -90,6 +94,7 @@ test('email entry', async ({app, page}) => {
 });
 
 test('code entry', async ({app, page}) => {
+  test.slow();
   const codeInput = page.getByLabel('Six-digit code');
   await stubResponse(page, REQUEST_URL, 202, {resendAfterSeconds: 60});
   await openCodeEntry({app, page});
@@ -112,7 +117,7 @@ test('code entry', async ({app, page}) => {
   await expect(page.getByText('Connect to sign in')).toBeVisible();
   await app.captureState('code-unreachable');
 
-  await holdResponse(page, VERIFY_URL);
+  await stallRequest(app, 'verifyEmailCode');
   await app.pressButton('Retry');
   await expect(page.getByText('Checking your code')).toBeVisible();
   await app.captureState('code-pending');

@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
+import DiscardConfirmation from 'common/DiscardConfirmation/DiscardConfirmation';
 import useIsKeyboardVisible from 'common/KeyboardVisibility/useIsKeyboardVisible';
 import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import {groupApps} from 'domain/androidSelection';
 import useAsyncAction from 'hooks/useAsyncAction';
+import strings from 'localization/strings';
 import {saveBlockedSet} from 'store/settings/settingsThunks';
 import AppList from './AppList';
-import DiscardConfirmation from './DiscardConfirmation';
 import {createRows, filterRows} from './listRows';
 import PickerScreen from './PickerScreen';
 import SaveBar from './SaveBar';
@@ -57,7 +58,11 @@ const SelectionEditor = ({apps}) => {
       }>
       <SearchField query={query} onChangeQuery={setQuery} />
       <AppList rows={rows} draft={draft} hasApps={apps.length > 0} />
-      <DiscardConfirmation hasChanges={draft.hasChanges && !isSaved} />
+      <DiscardConfirmation
+        hasChanges={draft.hasChanges && !isSaved}
+        icon="playlist-remove"
+        message={strings.blockedSet.discardMessage}
+      />
     </PickerScreen>
   );
 };
