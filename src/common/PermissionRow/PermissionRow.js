@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Icon from 'common/Icon/Icon';
 import ListRow from 'common/ListRow/ListRow';
 import Pill from 'common/Pill/Pill';
@@ -12,6 +12,9 @@ const PERMISSION_ICONS = {
   notifications: 'bell',
 };
 
+// Above this scale, a pill beside the title would break its words.
+const MAX_PILL_FONT_SCALE = 1.3;
+
 const text = strings.onboarding.permissions;
 
 /** A permission with its reason and state. With `onRequest`, a button until it is granted. */
@@ -21,6 +24,7 @@ const PermissionRow = ({
   actionLabel = text.allow,
   onRequest,
 }) => {
+  const {fontScale} = useWindowDimensions();
   const {title, reason} = text[name];
   const rowProps = {
     icon: PERMISSION_ICONS[name],
@@ -31,16 +35,19 @@ const PermissionRow = ({
   };
 
   if (onRequest && !isGranted) {
+    const pill = (
+      <View>
+        <Pill tone="accent" label={actionLabel} />
+      </View>
+    );
+    const actionProps =
+      fontScale > MAX_PILL_FONT_SCALE ? {value: actionLabel} : {right: pill};
     return (
       <ListRow
         {...rowProps}
         tone="neutral"
         onPress={() => onRequest()}
-        right={
-          <View>
-            <Pill tone="accent" label={actionLabel} />
-          </View>
-        }
+        {...actionProps}
       />
     );
   }
