@@ -75,6 +75,20 @@ def import_dump(connection: Connection, path: Path) -> LineCounts:
     return counts
 
 
+def open_import_connection(database_url: str) -> Connection:
+    """Connect without the statement timeout of the API's connections."""
+    engine = create_engine(
+        build_engine_url(database_url),
+        poolclass=NullPool,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # Otherwise the statement of a killed import runs to its end, and holds the lock.
+            "options": "-c client_connection_check_interval=1s",
+        },
+    )
+    return engine.connect()
+
+
 def acquire_import_lock(connection: Connection) -> None:
     """Exclude other imports until `connection` closes."""
     lock_id = func.hashtextextended(IMPORT_LOCK_KEY, 0)
@@ -87,16 +101,7 @@ def import_catalog(database_url: str, paths: list[Path]) -> None:
     for path in paths:
         if not path.is_file():
             raise CatalogImportError(f"{path} is not a file")
-    engine = create_engine(
-        build_engine_url(database_url),
-        poolclass=NullPool,
-        connect_args={
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # Otherwise the statement of a killed import runs to its end, and holds the lock.
-            "options": "-c client_connection_check_interval=1s",
-        },
-    )
-    with engine.connect() as connection:
+    with open_import_connection(database_url) as connection:
         acquire_import_lock(connection)
         for path in paths:
             counts = import_dump(connection, path)

@@ -44,6 +44,8 @@ def generate_typo_variants(text: str) -> set[str]:
 
 
 class SearchQuery:
+    """`typo_groups` has the variants of each word, and of the whole query as a title."""
+
     def __init__(self, text: str) -> None:
         self.words = split_words(text)[:MAX_QUERY_WORDS]
         self.exact_terms: set[str] = set()
@@ -56,6 +58,10 @@ class SearchQuery:
             # The query can have a subtitle or a series suffix that the catalog lacks.
             for term in list_title_terms(text):
                 self._add_exact_term(term, range(len(self.words)), MAIN_TITLE_QUALITY)
+
+    def has_term(self, term: str) -> bool:
+        """Return whether the query contains all of `term`, allowing for a typo."""
+        return term in self._matches_by_term
 
     def match_term(self, term: str) -> list[TermMatch]:
         completions = [match for prefix, match in self.prefixes.items() if term.startswith(prefix)]

@@ -4,7 +4,7 @@ import math
 from collections.abc import Iterable
 
 from app.catalog.models import CatalogBook
-from app.catalog.query import PREFIX_QUALITY, SearchQuery
+from app.catalog.query import SearchQuery
 from app.catalog.terms import TITLE_MARKER, remove_leading_article, split_main_title, split_words
 
 MIN_QUERY_COVERAGE = 0.6
@@ -29,18 +29,9 @@ def compute_letter_fraction(words: list[str], weights: Iterable[float]) -> float
     return matched_length / len("".join(words)) if words else 0
 
 
-def has_whole_title(query: SearchQuery, book: CatalogBook) -> bool:
-    return any(
-        match.quality != PREFIX_QUALITY
-        for term in book.terms.split()
-        if term.startswith(TITLE_MARKER)
-        for match in query.match_term(term)
-    )
-
-
 def compute_book_coverage(query: SearchQuery, book: CatalogBook) -> float:
     """Return the fraction of the main title, or of the author's name, that `query` contains."""
-    if has_whole_title(query, book):
+    if any(term.startswith(TITLE_MARKER) and query.has_term(term) for term in book.terms.split()):
         return 1
     fields = [remove_leading_article(split_main_title(book.title)), split_words(book.author or "")]
     return WORD_COVERAGE_WEIGHT * max(

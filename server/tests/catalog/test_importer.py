@@ -2,16 +2,15 @@ import gzip
 from itertools import permutations
 
 import pytest
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import text
 from sqlalchemy.exc import DataError
 
 from app.catalog import importer
 from app.catalog.dump_files import MAX_LINE_LENGTH
-from app.catalog.importer import CatalogImportError, acquire_import_lock
+from app.catalog.importer import CatalogImportError, acquire_import_lock, open_import_connection
 from app.catalog.models import CatalogTerm
 from app.catalog.row_writer import write_rows
 from app.catalog.terms import MAX_BOOKS_PER_TERM
-from app.database import build_engine_url
 from dev.dump_lines import build_dump_line
 from tests.support.catalog import (
     ISBN,
@@ -198,7 +197,7 @@ async def test_checks_every_path_before_importing(client, import_files, write_fi
 
 
 def test_rejects_a_concurrent_import(import_lines, database_url):
-    with create_engine(build_engine_url(database_url), poolclass=NullPool).connect() as connection:
+    with open_import_connection(database_url) as connection:
         acquire_import_lock(connection)
 
         with pytest.raises(CatalogImportError, match="Another catalog import"):
