@@ -1,10 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  ROUTE_ADD_BOOK,
-  ROUTE_HOME,
-  ROUTE_QUESTION,
-  ROUTE_SCAN,
-} from 'navigation/routes';
+import {ROUTE_ADD_BOOK, ROUTE_HOME, ROUTE_QUESTION} from 'navigation/routes';
+import {addBookManually} from '../../../__tests__/support/bookSteps';
 import getCurrentRoute from '../../../__tests__/support/getCurrentRoute';
 import {
   answerCorrectly,
@@ -38,13 +34,18 @@ const renderScanDuringCooldown = async () => {
 const spyOnRecognition = ({phone}) =>
   jest.spyOn(phone.services.textRecognizer, 'recognizeText');
 
-test('opens Add Book, to return afterwards, when there is no book', async () => {
+test('opens Add Book when there is no book', async () => {
   await renderScan({books: []});
 
-  expect(getCurrentRoute()).toMatchObject({
-    name: ROUTE_ADD_BOOK,
-    params: {nextRoute: ROUTE_SCAN},
-  });
+  expect(getCurrentRoute().name).toBe(ROUTE_ADD_BOOK);
+});
+
+test('returns from Add Book with the first book selected', async () => {
+  const app = await renderScan({books: []});
+
+  await addBookManually(app, 'Emma');
+
+  expect(screen.getByRole('button', {name: 'Book: Emma'})).toBeVisible();
 });
 
 test('stays on Home when Scan is closed during recognition', async () => {
