@@ -17,6 +17,7 @@ const StreakCard = ({isHighlighted}) => {
   const dailyStats = useSelector(state =>
     selectRecentDailyStats(state, FLAME_COUNT),
   );
+  const unlitColor = isHighlighted ? 'surface' : 'track';
 
   return (
     <StatCard
@@ -30,7 +31,7 @@ const StreakCard = ({isHighlighted}) => {
             key={day}
             name="fire"
             size={20}
-            color={isGoalMet ? 'streak' : 'track'}
+            color={isGoalMet ? 'streak' : unlitColor}
             style={styles.flame}
           />
         ))}

@@ -1,6 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 
-const MIN_REGULAR_HEIGHT = 820;
+const MIN_REGULAR_HEIGHT = 800;
 const MAX_REGULAR_SENTENCE_LENGTH = 160;
 
 /** Whether the window is too short for `question` above four rows of choices. */
