@@ -33,7 +33,7 @@ const BookField = ({form, name, maxCount, ...props}) => {
 };
 
 /** `form` is the result of useBookForm. */
-const BookFields = ({form, autoFocus = false, onSubmit}) => (
+const BookFields = ({form, autoFocus = false, onFocus, onSubmit}) => (
   <>
     <BookField
       form={form}
@@ -44,6 +44,7 @@ const BookFields = ({form, autoFocus = false, onSubmit}) => (
       autoFocus={autoFocus}
       enterKeyHint="next"
       submitBehavior="submit"
+      onFocus={onFocus}
       onSubmitEditing={() => form.inputRefs.author.current.focus()}
     />
     <BookField
@@ -53,6 +54,7 @@ const BookFields = ({form, autoFocus = false, onSubmit}) => (
       placeholder={text.authorPlaceholder}
       maxCount={MAX_AUTHOR_LENGTH}
       enterKeyHint="done"
+      onFocus={onFocus}
       onSubmitEditing={onSubmit}
     />
   </>

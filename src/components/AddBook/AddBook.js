@@ -24,6 +24,8 @@ const AddBook = ({navigation, route}) => {
   const {nextRoute, replacedBookId, scannedIsbn} = route.params ?? {};
   const [queryText, setQueryText] = useState('');
   const [isManual, setIsManual] = useState(false);
+  // Results that arrive while the user is in the fallback form must not replace it.
+  const [isFormInUse, setIsFormInUse] = useState(false);
   const query = parseQuery(queryText);
   const search = useBookSearch(query);
   const form = useBookForm({title: query.title ?? '', author: ''});
@@ -32,7 +34,7 @@ const AddBook = ({navigation, route}) => {
     replacedBookId,
   });
   const isFallback = !isManual && isFallbackStatus(search.status);
-  const hasForm = isManual || isFallback;
+  const hasForm = isManual || isFallback || isFormInUse;
   const hasUnsavedText = form.isEdited || (hasForm && form.values.title !== '');
 
   useEffect(() => {
@@ -41,6 +43,12 @@ const AddBook = ({navigation, route}) => {
       navigation.setParams({scannedIsbn: undefined});
     }
   }, [navigation, scannedIsbn]);
+
+  const startSearch = newQueryText => {
+    setQueryText(newQueryText);
+    setIsManual(false);
+    setIsFormInUse(false);
+  };
 
   const submitForm = () =>
     form.submitValues(values => chooseBook({...values, isbn: query.isbn}));
@@ -63,13 +71,18 @@ const AddBook = ({navigation, route}) => {
           value={queryText}
           isbnErrorCode={query.errorCode}
           isSearching={search.isSearching}
-          onChangeText={setQueryText}
+          onChangeText={startSearch}
         />
       )}
       {isManual ? <BookPreview title={form.values.title} /> : null}
       {isFallback ? <FallbackBanner search={search} /> : null}
       {hasForm ? (
-        <BookFields form={form} autoFocus={isManual} onSubmit={submitForm} />
+        <BookFields
+          form={form}
+          autoFocus={isManual}
+          onFocus={() => setIsFormInUse(true)}
+          onSubmit={submitForm}
+        />
       ) : (
         <SearchContent
           search={search}
@@ -77,12 +90,12 @@ const AddBook = ({navigation, route}) => {
           onEnterManually={() => setIsManual(true)}
         />
       )}
-      {isManual ? (
+      {hasForm && !isFallback ? (
         <Button
           variant="text"
           icon="magnify"
           label={text.search.returnToSearch}
-          onPress={() => setIsManual(false)}
+          onPress={() => startSearch(queryText)}
         />
       ) : null}
       <DiscardConfirmation

@@ -114,6 +114,27 @@ test('repeats a failed search on Retry', async () => {
   expect(screen.getByText('Jane Eyre')).toBeVisible();
 });
 
+describe('results that arrive while the fallback form is in use', () => {
+  beforeEach(async () => {
+    await app.changePhone(() => app.phone.network.setState({isOnline: false}));
+    await searchBooks(app, 'eyre');
+    await app.user.paste(screen.getByLabelText('Author (optional)'), 'Char');
+    await app.changePhone(() => app.phone.network.setState({isOnline: true}));
+  });
+
+  test('do not replace the form', () => {
+    expect(screen.getByLabelText('Author (optional)')).toHaveDisplayValue(
+      'Char',
+    );
+  });
+
+  test('are shown on "Search instead"', async () => {
+    await app.pressButton('Search instead');
+
+    expect(screen.getByText('Jane Eyre')).toBeVisible();
+  });
+});
+
 test('saves an unknown ISBN with the title typed for it', async () => {
   await searchBooks(app, '0-8044-2957-x');
   fillField('Title', 'Poems');

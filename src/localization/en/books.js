@@ -72,7 +72,7 @@ export default {
 
   isbnScan: {
     title: 'Scan the ISBN',
-    hint: 'Frame the number by the barcode on the back cover',
+    hint: 'Frame the barcode on the back cover',
     busy: 'Looking for the ISBN…',
     notFoundTitle: "Couldn't find an ISBN",
     tip: 'Move closer to the barcode, in good light. It may also be on the copyright page.',

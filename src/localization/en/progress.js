@@ -54,7 +54,7 @@ export default {
     loadFailed: "Couldn't load your pages.",
     deleteTitle: 'Delete this page?',
     formatDeleteMessage: (minutes, companionName) =>
-      `This takes back its ${common.formatMinutes(minutes)}, if you still have them. That day's pages, your streak and ${companionName}'s growth update too.`,
+      `This takes back up to ${common.formatMinutes(minutes)} from your balance. That day's pages, your streak and ${companionName}'s growth update too.`,
     deletePage: 'Delete page',
     keepPage: 'Keep page',
     deleted: 'Page deleted',

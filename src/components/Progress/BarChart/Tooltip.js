@@ -3,6 +3,9 @@ import {TextCaption, TextLabel} from 'common/Text/Text';
 import {PLOT_HEIGHT} from './geometry';
 import useStyles from './styles';
 
+// A higher tooltip would cover the legend.
+const MIN_ANCHOR_Y = 44;
+
 const TEXT_PROPS = {
   color: 'onInverseSurface',
   align: 'center',
@@ -12,7 +15,7 @@ const TEXT_PROPS = {
 /** Sits above `y`, and spans `xFraction` (0 to 1) of the plot's width. */
 const Tooltip = ({title, message, xFraction, y}) => {
   const styles = useStyles();
-  const bottom = PLOT_HEIGHT - y;
+  const bottom = PLOT_HEIGHT - Math.max(y, MIN_ANCHOR_Y);
 
   // The two spacers keep the tooltip inside the card without measuring it.
   return (

@@ -73,7 +73,7 @@ test('explains what deleting changes, also through the accessibility action', as
 
   expect(
     screen.getByText(
-      "This takes back its 2 minutes, if you still have them. That day's pages, your streak and Juniper's growth update too.",
+      "This takes back up to 2 minutes from your balance. That day's pages, your streak and Juniper's growth update too.",
     ),
   ).toBeVisible();
 });
