@@ -13,6 +13,12 @@ const runStatement = (handle, sql, parameters) => {
   }
 };
 
+// Android's driver binds the parameters of a SELECT as strings.
+const convertParameters = (sql, parameters) =>
+  /^\s*SELECT/.test(sql)
+    ? parameters.map(value => String(value ?? ''))
+    : parameters;
+
 /**
  * Creates the `database` stand-in over `handle`, a sql.js Database that outlives
  * app restarts. `onCommit` is awaited after each commit.
@@ -26,7 +32,7 @@ const createSqlJsDatabase = (handle, onCommit) => {
     if (sql === 'COMMIT' && store.getState().isDiskFull) {
       throw new Error('database or disk is full');
     }
-    const rows = runStatement(handle, sql, parameters);
+    const rows = runStatement(handle, sql, convertParameters(sql, parameters));
     if (/^(BEGIN|COMMIT|ROLLBACK)/.test(sql)) {
       isInTransaction = sql.startsWith('BEGIN');
     }
