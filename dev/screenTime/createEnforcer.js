@@ -77,9 +77,8 @@ const createEnforcer = ({
     if (!isAuthorized() || selectionCopy === null) {
       return false;
     }
-    // iOS fails closed. On Android the stopped service is what shows the shield.
-    if (isMonitoringStopped) {
-      return platform === 'ios';
+    if (isMonitoringStopped && platform === 'ios') {
+      return true;
     }
     return getAvailableSeconds() === 0 && !runningOverride;
   };

@@ -122,5 +122,10 @@ test.describe('delete account', () => {
 
     await expect(page.getByText('Nothing was deleted yet')).toBeVisible();
     await app.captureState('delete-account-deferred');
+
+    await app.runOnPhone(phone => phone.apps.restartFoxleaf());
+
+    await expect(page.getByText('Your account is being deleted')).toBeVisible();
+    await app.captureState('home-deletion-deferred');
   });
 });

@@ -1,14 +1,13 @@
 import AppError from './AppError';
 import {getUsedCount, isActive} from './restriction';
-import {normalizeText} from './text';
+import {matchesPhrase} from './text';
 
 export const OVERRIDE_SECONDS = 300;
 export const MAX_OVERRIDES_PER_DAY = 3;
 export const OVERRIDE_PHRASE = 'I need this';
 
 export const matchesOverridePhrase = text =>
-  normalizeText(text).replace(/ ?\.$/, '').toLowerCase() ===
-  OVERRIDE_PHRASE.toLowerCase();
+  matchesPhrase(text, OVERRIDE_PHRASE);
 
 export const getRemainingOverrideCount = (overrideQuota, clock) =>
   MAX_OVERRIDES_PER_DAY - getUsedCount(overrideQuota, clock);

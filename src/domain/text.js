@@ -9,3 +9,8 @@ export const normalizeText = text =>
 
 /** Counts the grapheme clusters of the normalized text, so an emoji counts once. */
 export const countCharacters = text => countGraphemes(normalizeText(text));
+
+/** Compares a typed confirmation, ignoring case, extra spaces and a final full stop. */
+export const matchesPhrase = (text, phrase) =>
+  normalizeText(text).replace(/ ?\.$/, '').toLowerCase() ===
+  phrase.toLowerCase();

@@ -3,10 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import useTheme from 'theme/useTheme';
 
-/** Fills its parent with the gradient behind a FoxScene. */
-const Sky = () => {
+/** Fills its parent with the gradient behind the fox. */
+const Sky = ({isLocked = false}) => {
   const {colors} = useTheme();
   const gradientId = useId();
+  const [topColor, bottomColor] = isLocked
+    ? [colors.heroLockedTop, colors.heroLockedBottom]
+    : [colors.heroUnlockedTop, colors.heroUnlockedBottom];
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -17,8 +20,8 @@ const Sky = () => {
         preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.heroUnlockedTop} />
-            <Stop offset="1" stopColor={colors.heroUnlockedBottom} />
+            <Stop offset="0" stopColor={topColor} />
+            <Stop offset="1" stopColor={bottomColor} />
           </LinearGradient>
         </Defs>
         <Rect width={100} height={100} fill={`url(#${gradientId})`} />

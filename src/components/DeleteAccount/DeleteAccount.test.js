@@ -90,6 +90,16 @@ test('says that nothing was deleted after a timeout', async () => {
   expect(phone.enforcer.getStatus().isShielded).toBe(true);
 });
 
+test('shows a deferred deletion on Home', async () => {
+  const {phone, pressButton, restartApp} = await openDeleteAccount();
+  phone.network.setState({isServerReachable: false});
+  await pressButton(DELETE_LABEL);
+
+  await restartApp();
+
+  expect(screen.getByText('Your account is being deleted')).toBeVisible();
+});
+
 test('finishes a deferred deletion on a retry', async () => {
   const {pressButton} = await deferDeletion();
 

@@ -3,19 +3,16 @@ import {useSelector} from 'react-redux';
 import Banner from 'common/Banner/Banner';
 import Button from 'common/Button/Button';
 import PhraseField from 'common/PhraseField/PhraseField';
-import {normalizeText} from 'domain/text';
+import {matchesPhrase} from 'domain/text';
 import strings from 'localization/strings';
 import {selectIsOnline} from 'store/app/appSelectors';
 
 const {deletion} = strings.settings;
 
-const matchesDeletionPhrase = text =>
-  normalizeText(text).replace(/ ?\.$/, '').toLowerCase() === deletion.phrase;
-
 const DeletionForm = ({isPending, onSubmit}) => {
   const isOnline = useSelector(selectIsOnline);
   const [phrase, setPhrase] = useState('');
-  const isMatch = matchesDeletionPhrase(phrase);
+  const isMatch = matchesPhrase(phrase, deletion.phrase);
 
   return (
     <>

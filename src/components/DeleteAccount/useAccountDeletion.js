@@ -1,25 +1,23 @@
-import {useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import showErrorToast from 'common/Toast/showErrorToast';
 import showToast from 'common/Toast/showToast';
 import useAsyncAction from 'hooks/useAsyncAction';
 import strings from 'localization/strings';
 import {deleteAccount} from 'store/auth/authDeletionThunks';
+import {selectIsDeletionDeferred} from 'store/auth/authSelectors';
 
 const {deletion} = strings.settings;
-const DEFERRING_ERROR_CODES = ['serverUnreachable', 'rateLimited'];
 
-/** `isDeferred` means that the request is stored, and that the store will retry it. */
 const useAccountDeletion = () => {
   const dispatch = useDispatch();
-  const [isDeferred, setIsDeferred] = useState(false);
+  const isDeferred = useSelector(selectIsDeletionDeferred);
 
   const handleError = error => {
-    if (DEFERRING_ERROR_CODES.includes(error.code) && !isDeferred) {
-      setIsDeferred(true);
-    } else if (error.code === 'invalidSession') {
+    // The screen for a deferred deletion explains its first failure.
+    const isFirstOutage = error.code === 'serverUnreachable' && !isDeferred;
+    if (error.code === 'invalidSession') {
       showToast({type: 'error', message: deletion.sessionExpired});
-    } else {
+    } else if (!isFirstOutage) {
       showErrorToast(error);
     }
   };

@@ -10,6 +10,7 @@ import BalanceCard from './BalanceCard/BalanceCard';
 import BookCard from './BookCard';
 import Confetti from './Celebration/Confetti';
 import useCelebration, {isMilestone} from './Celebration/useCelebration';
+import DeletionBanner from './DeletionBanner';
 import EnforcementBanner from './EnforcementBanner';
 import HomeHeader from './HomeHeader';
 import OverrideLink from './OverrideLink';
@@ -39,6 +40,7 @@ const Home = ({navigation}) => {
   return (
     <View style={styles.fill}>
       <Screen header={<HomeHeader />} footer={footer}>
+        <DeletionBanner />
         <EnforcementBanner />
         <BalanceCard credit={celebratedCredit} />
         <View style={styles.stats}>

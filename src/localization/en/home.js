@@ -56,6 +56,7 @@ export default {
   formatStrictUntil: endTime => `Strict Mode until ${endTime}`,
   formatStrictTimeLeft: seconds => `${time.formatTimeLeft(seconds)} left`,
 
+  deletionDeferredTitle: 'Your account is being deleted',
   revokedTitle: 'Blocking is paused',
   revokedMessages: {
     ios: 'Screen Time access is off, so your apps stay open.',

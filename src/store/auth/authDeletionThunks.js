@@ -5,6 +5,7 @@ import {lastCreditCleared} from 'store/scan/scanSlice';
 import {loadSnapshot} from 'store/snapshot';
 import {ACCOUNT_DELETION_KEY} from 'store/storageKeys';
 import {cancelStrictModeNotification} from 'store/strictMode/strictModeNotification';
+import {deletionDeferred} from './authSlice';
 import {clearSession} from './authThunks';
 
 const wipeLocalData = () => (dispatch, getState, services) =>
@@ -22,12 +23,15 @@ const wipeLocalData = () => (dispatch, getState, services) =>
 const requestDeletion =
   ({isRetry}) =>
   async (dispatch, getState, {api, keyValueStorage}) => {
-    assertOnline(getState());
-    await keyValueStorage.setItem(ACCOUNT_DELETION_KEY, 'requested');
+    if (!isRetry) {
+      assertOnline(getState());
+      await keyValueStorage.setItem(ACCOUNT_DELETION_KEY, 'requested');
+    }
     try {
       await api.deleteAccount();
     } catch (error) {
       if (error.code !== 'invalidSession') {
+        dispatch(deletionDeferred());
         throw error;
       }
       // A 401 confirms an earlier request. On the first one, nothing was deleted.

@@ -4,7 +4,7 @@ import {selectIsStrictModeActive} from 'store/strictMode/strictModeSelectors';
 import createCrashingServices from '../../../__tests__/support/createCrashingServices';
 import createTestApp from '../../../__tests__/support/createTestApp';
 import {deleteAccount, handleSessionRejection} from './authDeletionThunks';
-import {selectIsSignedIn} from './authSelectors';
+import {selectIsDeletionDeferred, selectIsSignedIn} from './authSelectors';
 import {signInWithProvider, signOut} from './authThunks';
 
 const INTACT_DATA = {
@@ -150,4 +150,14 @@ test('finishes offline a wipe that a crash interrupted', async () => {
   await app.restartApp();
 
   expect(readLocalData(app)).toEqual(WIPED_DATA);
+});
+
+test('reports a stored request after an offline restart', async () => {
+  const app = await createStrictApp();
+  await requestDeletionDuringOutage(app);
+  app.phone.network.setState({isOnline: false});
+
+  await app.restartApp();
+
+  expect(app.select(selectIsDeletionDeferred)).toBe(true);
 });

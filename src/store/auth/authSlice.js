@@ -1,3 +1,22 @@
-import createSnapshotReducer from 'store/createSnapshotReducer';
+import {createSlice} from '@reduxjs/toolkit';
+import {snapshotLoaded} from 'store/snapshot';
 
-export default createSnapshotReducer({user: null}, ({user}) => ({user}));
+const authSlice = createSlice({
+  name: 'auth',
+  initialState: {user: null, isDeletionDeferred: false},
+  reducers: {
+    deletionDeferred: state => {
+      state.isDeletionDeferred = true;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(snapshotLoaded, (state, {payload: {user}}) => {
+      state.user = user;
+      if (!user) {
+        state.isDeletionDeferred = false;
+      }
+    }),
+});
+
+export const {deletionDeferred} = authSlice.actions;
+export default authSlice.reducer;

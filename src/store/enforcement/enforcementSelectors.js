@@ -26,5 +26,8 @@ export const selectLockState = state => {
   if (state.enforcement.isShielded) {
     return 'locked';
   }
-  return selectOverrideRemainingSeconds(state) > 0 ? 'override' : 'unlocked';
+  if (selectOverrideRemainingSeconds(state) > 0) {
+    return 'override';
+  }
+  return problem === 'monitoringStopped' ? 'paused' : 'unlocked';
 };

@@ -1,14 +1,15 @@
 import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import Sky from 'common/FoxScene/Sky';
+import {selectLockState} from 'store/enforcement/enforcementSelectors';
 import Milestones from '../Celebration/Milestones';
 import {isMilestone} from '../Celebration/useCelebration';
 import Balance from './Balance';
 import BalanceCaption from './BalanceCaption';
 import CompanionButton from './CompanionButton';
 import Landscape from './Landscape';
-import selectDisplayedLockState from './selectDisplayedLockState';
-import Sky from './Sky';
 import StageProgress from './StageProgress';
+import Stars from './Stars';
 import useStyles from './styles';
 
 const MAX_FOX_SIZE = 176;
@@ -23,15 +24,14 @@ const getFoxSize = ({width, height}) =>
 /** `credit` is the credit whose animation is playing, or null. */
 const BalanceCard = ({credit}) => {
   const styles = useStyles();
-  const lockState = useSelector(selectDisplayedLockState);
+  const lockState = useSelector(selectLockState);
   const foxSize = getFoxSize(useWindowDimensions());
 
   return (
     <View style={styles.card}>
       <View style={styles.scene}>
-        <Sky
-          isUnlocked={lockState === 'unlocked' || lockState === 'override'}
-        />
+        <Sky isLocked={lockState === 'locked' || lockState === 'paused'} />
+        <Stars />
         <Landscape foxSize={foxSize} hasRays={credit?.hasReachedStage} />
         <Balance
           key={credit?.scanId}

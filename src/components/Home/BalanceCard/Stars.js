@@ -1,7 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import Icon from 'common/Icon/Icon';
-import useTheme from 'theme/useTheme';
 import useStyles from './styles';
 
 const UPPER_STARS = [
@@ -16,32 +14,15 @@ const ALL_STARS = [
 ];
 const MIN_TALL_WINDOW_HEIGHT = 780;
 
-const Sky = ({isUnlocked}) => {
-  const {colors} = useTheme();
+const Stars = () => {
   const styles = useStyles();
   const {height, fontScale} = useWindowDimensions();
   // On a short card, or at a large text size, the caption covers the lower stars.
   const stars =
     height / fontScale >= MIN_TALL_WINDOW_HEIGHT ? ALL_STARS : UPPER_STARS;
-  const [topColor, bottomColor] = isUnlocked
-    ? [colors.heroUnlockedTop, colors.heroUnlockedBottom]
-    : [colors.heroLockedTop, colors.heroLockedBottom];
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="0 0 100 100"
-        preserveAspectRatio="none">
-        <Defs>
-          <LinearGradient id="homeSky" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={topColor} />
-            <Stop offset="1" stopColor={bottomColor} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100" height="100" fill="url(#homeSky)" />
-      </Svg>
       {stars.map(({size, position}, index) => (
         <Icon
           key={index}
@@ -55,4 +36,4 @@ const Sky = ({isUnlocked}) => {
   );
 };
 
-export default Sky;
+export default Stars;
