@@ -32,6 +32,8 @@ const CameraView = ({ref, isActive, isTorchOn, onError, style}) => {
       // The sensor cannot report an orientation while the phone is held flat.
       orientationSource="interface"
       resizeMode="cover"
+      // Android's default surface cannot be clipped or drawn over.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       onError={onError}
     />

@@ -1,5 +1,6 @@
 import AppError from 'domain/AppError';
 
+const STORE_TIMEOUT_MS = 15000;
 const PRODUCT_IDS = {
   monthly: 'app.foxleaf.premium.monthly',
   yearly: 'app.foxleaf.premium.yearly',
@@ -17,6 +18,25 @@ const RECEIPT_REJECTION_CODES = [
 const throwStoreError = error => {
   throw new AppError('storeFailed', `The store failed: ${error.message}`);
 };
+
+/** For queries only: a call that shows the store's own interface can take any time. */
+const awaitStoreQuery = query =>
+  new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () =>
+        reject(
+          new AppError(
+            'storeTimeout',
+            `The store did not answer in ${STORE_TIMEOUT_MS} ms`,
+          ),
+        ),
+      STORE_TIMEOUT_MS,
+    );
+    query
+      .catch(throwStoreError)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timeoutId));
+  });
 
 const toEntitlement = user => ({
   premium: user.premium,
@@ -61,9 +81,9 @@ const createBilling = ({nativeBilling, api, store}) => {
     managementUrl: MANAGEMENT_URLS[store],
 
     getPlans: async () => {
-      const products = await nativeBilling
-        .getProducts(Object.values(PRODUCT_IDS))
-        .catch(throwStoreError);
+      const products = await awaitStoreQuery(
+        nativeBilling.getProducts(Object.values(PRODUCT_IDS)),
+      );
       if (products.length === 0) {
         throw new AppError('storeFailed', 'getProducts returned no product');
       }
@@ -99,7 +119,9 @@ const createBilling = ({nativeBilling, api, store}) => {
         return entitlement;
       }
       // An unavailable store must not hide the server's answer, such as a refund.
-      const receipts = await nativeBilling.getReceipts().catch(() => []);
+      const receipts = await awaitStoreQuery(nativeBilling.getReceipts()).catch(
+        () => [],
+      );
       return receipts.length > 0
         ? submitReceipts(receipts, {isRestore: false})
         : entitlement;

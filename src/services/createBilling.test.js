@@ -115,3 +115,14 @@ test('asks the server to move a purchase on restore', async () => {
     isRestore: true,
   });
 });
+
+test('times out when the store does not list its products', async () => {
+  jest.useFakeTimers();
+  const {billing, nativeBilling} = createTestBilling();
+  nativeBilling.getProducts.mockReturnValue(new Promise(() => {}));
+
+  const request = billing.getPlans();
+  jest.runAllTimers();
+
+  await expect(request).rejects.toHaveProperty('code', 'storeTimeout');
+});
