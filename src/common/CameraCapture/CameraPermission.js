@@ -1,16 +1,14 @@
 import {useCallback, useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import StateMessage from 'common/StateMessage/StateMessage';
+import useOpenSettings from 'common/SystemSettings/useOpenSettings';
 import showErrorToast from 'common/Toast/showErrorToast';
-import useAsyncAction from 'hooks/useAsyncAction';
-import useServices from 'hooks/useServices';
 import strings from 'localization/strings';
 import {requestCameraPermission} from 'store/permissions/permissionsThunks';
 
 const CameraPermission = ({isDenied}) => {
   const dispatch = useDispatch();
-  const {linking} = useServices();
-  const [openSettings] = useAsyncAction(linking.openSettings);
+  const openSettings = useOpenSettings();
   const requestPermission = useCallback(
     () => dispatch(requestCameraPermission()).catch(showErrorToast),
     [dispatch],

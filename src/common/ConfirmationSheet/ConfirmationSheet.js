@@ -3,7 +3,7 @@ import Banner from 'common/Banner/Banner';
 import Button from 'common/Button/Button';
 import IconHalo from 'common/IconHalo/IconHalo';
 import Sheet from 'common/Sheet/Sheet';
-import {TextBody, TextHeading} from 'common/Text/Text';
+import TitledMessage from 'common/TitledMessage/TitledMessage';
 import strings from 'localization/strings';
 import useStyles from './styles';
 
@@ -45,14 +45,7 @@ const ConfirmationSheet = ({
             tone={isDestructive ? 'danger' : 'positive'}
           />
         ) : null}
-        <TextHeading role="heading" align="center">
-          {title}
-        </TextHeading>
-        {message ? (
-          <TextBody color="textMuted" align="center">
-            {message}
-          </TextBody>
-        ) : null}
+        <TitledMessage title={title} message={message} />
       </View>
       {children}
       {error ? <Banner tone="danger" message={error} /> : null}

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Button from 'common/Button/Button';
 import IconHalo from 'common/IconHalo/IconHalo';
-import {TextBody, TextHeading} from 'common/Text/Text';
+import TitledMessage from 'common/TitledMessage/TitledMessage';
 import useStyles from './styles';
 
 /** An empty, denied or failed state, centred in the available space. */
@@ -25,14 +25,7 @@ const StateMessage = ({
     <View style={[styles.container, style]}>
       {illustration ?? <IconHalo icon={icon} tone={tone} size={128} />}
       <View style={styles.text}>
-        <TextHeading role="heading" align="center">
-          {title}
-        </TextHeading>
-        {message ? (
-          <TextBody color="textMuted" align="center">
-            {message}
-          </TextBody>
-        ) : null}
+        <TitledMessage title={title} message={message} />
       </View>
       {actionLabel ? (
         <Button

@@ -1,22 +1,18 @@
 import {useState} from 'react';
 import {TextInput, View} from 'react-native';
+import FieldError from 'common/FieldError/FieldError';
 import Icon from 'common/Icon/Icon';
-import {TextLabel} from 'common/Text/Text';
-import strings from 'localization/strings';
+import {TextCaption, TextLabel} from 'common/Text/Text';
 import useTheme from 'theme/useTheme';
-import TextFieldFooter from './TextFieldFooter';
 import useStyles from './styles';
 
 /** Other props, including `ref`, go to the TextInput. */
 const TextField = ({
   label,
-  value,
   error,
   hint,
   icon,
   right,
-  maxLength,
-  hasCounter = false,
   onFocus,
   onBlur,
   style,
@@ -25,9 +21,6 @@ const TextField = ({
   const {colors, isDark} = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const counter = hasCounter
-    ? strings.common.formatCharacterCount(value.length, maxLength)
-    : null;
 
   const handleFocus = event => {
     setIsFocused(true);
@@ -54,8 +47,6 @@ const TextField = ({
         <TextInput
           aria-label={label}
           accessibilityHint={error || hint}
-          value={value}
-          maxLength={maxLength}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -66,9 +57,8 @@ const TextField = ({
         />
         {right}
       </View>
-      {error || hint || counter ? (
-        <TextFieldFooter error={error} hint={hint} counter={counter} />
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? <TextCaption>{hint}</TextCaption> : null}
     </View>
   );
 };

@@ -38,7 +38,5 @@ export default createThemedStyles(
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    footer: {flexDirection: 'row', gap: spacing.md},
-    message: {flex: 1},
   }),
 );

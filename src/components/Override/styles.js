@@ -1,7 +1,5 @@
 import createThemedStyles from 'theme/createThemedStyles';
 
-export const RING_SIZE = 224;
-
 export default createThemedStyles(({colors, radius, spacing}) => ({
   quota: {gap: spacing.md},
   slots: {flexDirection: 'row', gap: spacing.sm},
@@ -16,14 +14,5 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
     backgroundColor: colors.accentSurface,
   },
   usedSlot: {borderColor: colors.border, backgroundColor: colors.background},
-  countdown: {
-    width: RING_SIZE,
-    height: RING_SIZE,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginVertical: spacing.sm,
-  },
-  // The rotation starts the arc at the top.
-  ring: {position: 'absolute', transform: [{rotate: '-90deg'}]},
+  countdown: {alignSelf: 'center', marginVertical: spacing.sm},
 }));

@@ -1,30 +1,15 @@
 import {View} from 'react-native';
-import Button from 'common/Button/Button';
-import useOpenUrl from 'common/ExternalLink/useOpenUrl';
+import LegalLinks from 'common/LegalLinks/LegalLinks';
 import {TextCaption} from 'common/Text/Text';
 import useServices from 'hooks/useServices';
 import strings from 'localization/strings';
-import useStyles from './styles';
 
 const RenewalTerms = () => {
-  const styles = useStyles();
-  const {billing, legalUrls} = useServices();
-  const openUrl = useOpenUrl();
+  const {billing} = useServices();
 
   return (
     <View>
-      <View style={styles.links}>
-        {['terms', 'privacy'].map(documentName => (
-          <Button
-            key={documentName}
-            role="link"
-            variant="text"
-            color="textMuted"
-            label={strings.paywall[documentName]}
-            onPress={() => openUrl(legalUrls[documentName])}
-          />
-        ))}
-      </View>
+      <LegalLinks />
       <TextCaption align="center">
         {strings.paywall.formatTerms(billing.store)}
       </TextCaption>

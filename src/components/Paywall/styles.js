@@ -50,11 +50,5 @@ export default createThemedStyles(({colors, spacing}) => ({
     paddingVertical: spacing.md,
   },
   twoPlanHeight: {minHeight: 2 * PLAN_HEIGHT + spacing.sm},
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    marginTop: -spacing.sm,
-  },
   notice: {paddingVertical: spacing.md},
 }));

@@ -19,12 +19,12 @@ const PrivacySection = () => {
       />
       <LinkRow
         icon="eye-off-outline"
-        title={strings.paywall.privacy}
+        title={strings.common.privacy}
         url={legalUrls.privacy}
       />
       <LinkRow
         icon="file-document-outline"
-        title={strings.paywall.terms}
+        title={strings.common.terms}
         url={legalUrls.terms}
       />
     </ListSection>

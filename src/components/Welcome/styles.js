@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {sizes, spacing} from 'theme/metrics';
+import {spacing} from 'theme/metrics';
 
 export default StyleSheet.create({
   hero: {flexGrow: 1},
@@ -16,16 +16,4 @@ export default StyleSheet.create({
   compactActions: {gap: spacing.sm},
   links: {paddingHorizontal: spacing.md, paddingTop: spacing.xs},
   strictMode: {alignSelf: 'center', marginTop: spacing.sm},
-  legalLinks: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-  },
-  legalLink: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-  },
-  legalText: {textDecorationLine: 'underline'},
-  pressed: {opacity: 0.6},
 });

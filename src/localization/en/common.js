@@ -12,6 +12,8 @@ export default {
   openSettings: 'Open Settings',
   retry: 'Retry',
   save: 'Save',
+  terms: 'Terms of Use',
+  privacy: 'Privacy Policy',
   continueWithApple: 'Continue with Apple',
   continueWithGoogle: 'Continue with Google',
   formatCharacterCount: (count, maxCount) => `${count}/${maxCount}`,

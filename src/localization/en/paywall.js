@@ -44,8 +44,6 @@ export default {
     `Renews at ${displayPrice} ${PERIODS[id]}. Cancel anytime.`,
   formatTerms: store =>
     `Renews automatically unless you cancel in ${STORE_NAMES[store]} at least 24 hours before renewal.`,
-  terms: 'Terms of Use',
-  privacy: 'Privacy Policy',
   restore: 'Restore',
   restorePurchases: 'Restore purchases',
   formatReplaceBook: title => `Replace ${truncateTitle(title)} instead`,

@@ -12,16 +12,14 @@ const LegalLinks = () => {
   const openUrl = useOpenUrl();
 
   return (
-    <View style={styles.legalLinks}>
+    <View style={styles.links}>
       {DOCUMENT_NAMES.map(name => (
         <Pressable
           key={name}
           role="link"
           onPress={() => openUrl(legalUrls[name])}
-          style={({pressed}) => [styles.legalLink, pressed && styles.pressed]}>
-          <TextCaption style={styles.legalText}>
-            {strings.paywall[name]}
-          </TextCaption>
+          style={({pressed}) => [styles.link, pressed && styles.pressed]}>
+          <TextCaption style={styles.text}>{strings.common[name]}</TextCaption>
         </Pressable>
       ))}
     </View>
