@@ -1,6 +1,8 @@
+import {followsQuotation} from './dialogueTags';
 import {createSynonymTest} from './synonyms';
 
-const isInDialogueTag = (token, speechVerbs) =>
+const isInDialogueTag = (token, sentence, speechVerbs) =>
+  followsQuotation(token, sentence) ||
   [token.previous, token.previous.previous].some(word =>
     speechVerbs.has(word?.normalized),
   );
@@ -48,7 +50,7 @@ export const createDeterminerLanguage = ({
       .map(noun => ({
         ...noun,
         sentence,
-        blankForm: isInDialogueTag(noun.token, speechVerbs)
+        blankForm: isInDialogueTag(noun.token, sentence, speechVerbs)
           ? null
           : noun.blankForm,
         category: getCategory(noun),

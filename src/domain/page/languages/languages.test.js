@@ -39,6 +39,8 @@ describe('English', () => {
   test.each([
     ['a dialogue tag', '“Go away,” said the old captain.'],
     ['an inverted dialogue tag', '“Go away,” the captain replied.'],
+    ['a tag with a rare verb', '“Five,” reckoned the captain.'],
+    ['a tag with a phrasal verb', '"Go away!" broke out the captain.'],
     ['an idiom', 'He cleared his throat.'],
     ['an idiom with no article', 'He spoke at length.'],
     ['a simile', 'He was as light as a feather.'],

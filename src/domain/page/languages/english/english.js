@@ -1,4 +1,5 @@
 import {isCapitalized} from '../../words';
+import {followsQuotation} from '../dialogueTags';
 import {createSynonymTest} from '../synonyms';
 import {RECALL_WORDS, SYNONYM_GROUPS} from './choiceWords';
 import {parseCommonNoun} from './commonNouns';
@@ -7,10 +8,19 @@ import {parseNames} from './names';
 import {isKnownWord, isMisreadWord} from './spelling';
 import {tagText} from './tagger';
 
-const isInDialogueTag = ({previous, next}) =>
-  [next, previous, previous.previous, previous.previous?.previous].some(token =>
-    SPEECH_VERBS.has(token?.normalized),
+const isInDialogueTag = (token, sentence) => {
+  const {previous, next} = token;
+  const neighbors = [
+    next,
+    previous,
+    previous.previous,
+    previous.previous?.previous,
+  ];
+  return (
+    neighbors.some(word => SPEECH_VERBS.has(word?.normalized)) ||
+    followsQuotation(token, sentence)
   );
+};
 
 const tagTokens = sentences =>
   new Map(
@@ -40,7 +50,7 @@ const findNouns = sentences => {
         ...noun,
         token,
         sentence,
-        blankForm: isInDialogueTag(token) ? null : noun.blankForm,
+        blankForm: isInDialogueTag(token, sentence) ? null : noun.blankForm,
         isInVocabulary: isKnownWord(token.normalized),
       };
     }),
