@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import timedelta
 from ipaddress import AddressValueError, IPv6Address, IPv6Network
 
@@ -20,15 +21,20 @@ def get_client_network(request: Request) -> str:
     return str(address.ipv4_mapped or network)
 
 
-async def enforce_client_limit(
-    request: Request, database: DatabaseDep, services: ServicesDep
-) -> None:
-    """Count the request against its client's hourly limit for this route, whatever its outcome."""
-    limit = RateLimit(
-        "requests_per_client", services.settings.client_requests_per_hour, timedelta(hours=1)
-    )
-    client_hash = services.keyring.compute_hash(
-        "client", request.scope["route"].name, get_client_network(request)
-    )
-    await limit.record_hit(database, client_hash)
-    await database.commit()
+@dataclass(frozen=True)
+class ClientLimit:
+    """A dependency that counts each request, whatever its outcome, per client and route."""
+
+    # The hourly limit, as a multiple of `client_requests_per_hour`.
+    multiplier: int = 1
+
+    async def __call__(
+        self, request: Request, database: DatabaseDep, services: ServicesDep
+    ) -> None:
+        max_hits = self.multiplier * services.settings.client_requests_per_hour
+        limit = RateLimit("requests_per_client", max_hits, timedelta(hours=1))
+        client_hash = services.keyring.compute_hash(
+            "client", request.scope["route"].name, get_client_network(request)
+        )
+        await limit.record_hit(database, client_hash)
+        await database.commit()

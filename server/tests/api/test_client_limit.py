@@ -43,6 +43,12 @@ async def test_counts_failed_requests(client):
     assert get_error(response) == (429, "rate_limited")
 
 
+async def test_allows_twenty_times_as_many_book_searches(client):
+    responses = [await client.post("/books/search", json={"query": "Emma"}) for _ in range(21)]
+
+    assert [response.status_code for response in responses] == [200] * 20 + [429]
+
+
 async def test_resets_after_an_hour(client, advance_time):
     await request_code(client)
     advance_time(timedelta(hours=1))

@@ -3,7 +3,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.accounts.identities import get_or_create_account
 from app.accounts.sessions import create_session
-from app.api.client_limit import enforce_client_limit
+from app.api.client_limit import ClientLimit
 from app.api.dependencies import DatabaseDep, ServicesDep
 from app.api.error_handlers import describe_errors
 from app.api.schemas import (
@@ -25,7 +25,7 @@ from app.models import Account, AuthProvider
 router = APIRouter(
     prefix="/auth",
     tags=["auth"],
-    dependencies=[Depends(enforce_client_limit)],
+    dependencies=[Depends(ClientLimit())],
     responses=describe_errors(
         ErrorCode.REQUEST_TOO_LARGE,
         ErrorCode.INVALID_REQUEST,

@@ -1,7 +1,8 @@
 """Both routes use POST, which keeps what a reader looks for out of URLs and proxy logs."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
+from app.api.client_limit import ClientLimit
 from app.api.dependencies import DatabaseDep, ServicesDep
 from app.api.error_handlers import describe_errors
 from app.catalog.editions import find_edition
@@ -20,8 +21,13 @@ from app.errors import ApiError, ErrorCode
 router = APIRouter(
     prefix="/books",
     tags=["books"],
+    # The app searches as the user types.
+    dependencies=[Depends(ClientLimit(multiplier=20))],
     responses=describe_errors(
-        ErrorCode.REQUEST_TOO_LARGE, ErrorCode.INVALID_REQUEST, ErrorCode.SERVICE_UNAVAILABLE
+        ErrorCode.REQUEST_TOO_LARGE,
+        ErrorCode.INVALID_REQUEST,
+        ErrorCode.RATE_LIMITED,
+        ErrorCode.SERVICE_UNAVAILABLE,
     ),
 )
 
