@@ -45,6 +45,11 @@ const createLedgerSimulation = async platform => {
     appProcess.crashAfterCalls(crashCallCount ?? Infinity);
     await app.dispatch(thunk).catch(ignoreAppError);
     phone.screenTime.setState({failingMethods: []});
+    if (crashCallCount !== null) {
+      killApp();
+      // Opening a connection rolls back the transaction of the dead process.
+      await phone.services.database.openConnection();
+    }
   };
 
   const trackStrictMode = (previousRow, row) => {
@@ -111,9 +116,6 @@ const createLedgerSimulation = async platform => {
       await restartApp();
     }
     await appActions[step.type](step);
-    if (step.crashCallCount !== null) {
-      killApp();
-    }
   };
 
   return {app, model, queryRow, restartApp, runStep};
