@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Button from 'common/Button/Button';
 import Icon from 'common/Icon/Icon';
 import {TextBody, TextBodyStrong} from 'common/Text/Text';
+import useAnnouncement from 'hooks/useAnnouncement';
 import tones from 'theme/tones';
 import useTheme from 'theme/useTheme';
 import useStyles from './styles';

@@ -5,6 +5,7 @@ test.each([
   ['"Surely You Are Joking"', 'S'],
   ['“Émile”', 'É'],
   ['¿Quién?', 'Q'],
+  ['The Secret Garden', 'S'],
   ['1984', '1'],
   ['雪国', '雪'],
   ['🦊 Tales', 'T'],

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import BookScene from 'common/BookScene/BookScene';
-import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
+import useIsShortWindow from 'hooks/useIsShortWindow';
 
 // The cover's colour derives from the title, and would flash with each keystroke.
 const DEBOUNCE_MS = 500;

@@ -1,6 +1,6 @@
 import {ActivityIndicator} from 'react-native';
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import {TextBodyMedium} from 'common/Text/Text';
+import useAnnouncement from 'hooks/useAnnouncement';
 import useTheme from 'theme/useTheme';
 
 const BusyIndicator = ({message}) => {

@@ -1,8 +1,8 @@
 import {useCallback, useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import StateMessage from 'common/StateMessage/StateMessage';
-import useOpenSettings from 'common/SystemSettings/useOpenSettings';
 import showErrorToast from 'common/Toast/showErrorToast';
+import useOpenSettings from 'hooks/useOpenSettings';
 import strings from 'localization/strings';
 import {requestCameraPermission} from 'store/permissions/permissionsThunks';
 

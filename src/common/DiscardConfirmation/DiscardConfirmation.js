@@ -24,10 +24,10 @@ const DiscardConfirmation = ({hasChanges, icon = 'pencil-off', message}) => {
       isDestructive
       isVisible={blockedAction !== null}
       icon={icon}
-      title={strings.blockedSet.discardTitle}
+      title={strings.common.discardTitle}
       message={message}
-      confirmLabel={strings.blockedSet.discard}
-      cancelLabel={strings.blockedSet.keepEditing}
+      confirmLabel={strings.common.discard}
+      cancelLabel={strings.common.keepEditing}
       onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Icon from 'common/Icon/Icon';
 import {TextLabel} from 'common/Text/Text';
+import useAnnouncement from 'hooks/useAnnouncement';
 import useStyles from './styles';
 
 const FieldError = ({message, style}) => {

@@ -10,7 +10,7 @@ import styles from './styles';
 
 /**
  * The companion at `stage` (0 to 5), in a square of `size` points. `mood` is
- * 'idle', 'happy' or 'sleeping'. Decorative without `aria-label`.
+ * 'still', 'idle', 'happy' or 'sleeping'. Decorative without `aria-label`.
  */
 const Fox = ({
   stage,

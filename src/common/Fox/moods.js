@@ -44,6 +44,7 @@ const HOP = createLoop(1800, {
 
 /** Per mood: the shape of the eyes, and a Reanimated CSS animation per layer. */
 export const SITTING_MOODS = {
+  still: {eyeShape: 'open'},
   idle: {
     eyeShape: 'open',
     eyes: BLINK,
@@ -64,6 +65,7 @@ export const SITTING_MOODS = {
 };
 
 export const LYING_MOODS = {
+  still: {eyeShape: 'closed'},
   idle: {eyeShape: 'closed', figure: BREATHE, tail: createSway(2800, 0, 7)},
   happy: {
     eyeShape: 'smiling',

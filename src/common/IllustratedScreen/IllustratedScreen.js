@@ -1,10 +1,10 @@
 import {useEffect, useRef} from 'react';
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Entrance from 'common/Entrance/Entrance';
-import useIsKeyboardVisible from 'common/KeyboardVisibility/useIsKeyboardVisible';
 import Screen from 'common/Screen/Screen';
 import ScreenIntro from 'common/ScreenIntro/ScreenIntro';
-import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
+import useAnnouncement from 'hooks/useAnnouncement';
+import useIsKeyboardVisible from 'hooks/useIsKeyboardVisible';
+import useIsShortWindow from 'hooks/useIsShortWindow';
 import styles from './styles';
 
 /**

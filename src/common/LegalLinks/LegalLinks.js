@@ -1,6 +1,6 @@
 import {Pressable, View} from 'react-native';
-import useOpenUrl from 'common/ExternalLink/useOpenUrl';
 import {TextCaption} from 'common/Text/Text';
+import useOpenUrl from 'hooks/useOpenUrl';
 import useServices from 'hooks/useServices';
 import strings from 'localization/strings';
 import styles from './styles';

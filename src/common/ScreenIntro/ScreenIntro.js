@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import IconHalo from 'common/IconHalo/IconHalo';
-import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import TitledMessage from 'common/TitledMessage/TitledMessage';
+import useIsShortWindow from 'hooks/useIsShortWindow';
 import useStyles from './styles';
 
 /** Opens a screen that asks for a decision. A short window omits the icon. */

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Button from 'common/Button/Button';
 import IconHalo from 'common/IconHalo/IconHalo';
 import TitledMessage from 'common/TitledMessage/TitledMessage';
+import useAnnouncement from 'hooks/useAnnouncement';
 import useStyles from './styles';
 
 /** An empty, denied or failed state, centred in the available space. */

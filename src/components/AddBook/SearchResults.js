@@ -1,9 +1,9 @@
 import {useSelector} from 'react-redux';
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import BookCover from 'common/BookCover/BookCover';
 import IconTile from 'common/IconTile/IconTile';
 import ListRow from 'common/ListRow/ListRow';
 import ListSection from 'common/ListSection/ListSection';
+import useAnnouncement from 'hooks/useAnnouncement';
 import strings from 'localization/strings';
 import {selectBooks} from 'store/books/booksSelectors';
 

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 import PermissionRow from 'common/PermissionRow/PermissionRow';
-import useOpenSettings from 'common/SystemSettings/useOpenSettings';
 import useAsyncAction from 'hooks/useAsyncAction';
+import useOpenSettings from 'hooks/useOpenSettings';
 import strings from 'localization/strings';
 import {selectNotificationPermission} from 'store/permissions/permissionsSelectors';
 

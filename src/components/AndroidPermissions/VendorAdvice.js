@@ -1,5 +1,5 @@
 import Banner from 'common/Banner/Banner';
-import useOpenSettings from 'common/SystemSettings/useOpenSettings';
+import useOpenSettings from 'hooks/useOpenSettings';
 import strings from 'localization/strings';
 
 const text = strings.onboarding.vendorAdvice;

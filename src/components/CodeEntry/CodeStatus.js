@@ -1,7 +1,7 @@
 import {ActivityIndicator, View} from 'react-native';
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import FieldError from 'common/FieldError/FieldError';
 import {TextCaption} from 'common/Text/Text';
+import useAnnouncement from 'hooks/useAnnouncement';
 import getErrorMessage from 'localization/getErrorMessage';
 import strings from 'localization/strings';
 import useTheme from 'theme/useTheme';

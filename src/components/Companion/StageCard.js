@@ -5,7 +5,6 @@ import Icon from 'common/Icon/Icon';
 import {TextBodyStrong, TextCaption} from 'common/Text/Text';
 import {STAGE_THRESHOLDS} from 'domain/companion';
 import strings from 'localization/strings';
-import StillFox from './StillFox';
 import useStyles, {FOX_SIZE} from './styles';
 
 // Below this window width, in font-scaled points, the grid has one column.
@@ -41,11 +40,11 @@ const StageCard = ({stage, currentStage}) => {
         status === 'current' && styles.currentStage,
       ]}>
       <View style={styles.portrait}>
-        {status === 'current' ? (
-          <Fox stage={stage} size={FOX_SIZE} />
-        ) : (
-          <StillFox stage={stage} />
-        )}
+        <Fox
+          stage={stage}
+          size={FOX_SIZE}
+          mood={status === 'current' ? 'idle' : 'still'}
+        />
         <Icon {...STATUS_BADGES[status]} size={18} style={styles.badge} />
       </View>
       <TextBodyStrong

@@ -26,6 +26,5 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
     borderRadius: radius.md,
     backgroundColor: colors.positiveSurface,
   },
-  fox: {width: FOX_SIZE, height: FOX_SIZE},
   badge: {position: 'absolute', top: spacing.xs, right: spacing.xs},
 }));

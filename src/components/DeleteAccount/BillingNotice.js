@@ -1,5 +1,5 @@
 import Banner from 'common/Banner/Banner';
-import useOpenUrl from 'common/ExternalLink/useOpenUrl';
+import useOpenUrl from 'hooks/useOpenUrl';
 import useServices from 'hooks/useServices';
 import strings from 'localization/strings';
 

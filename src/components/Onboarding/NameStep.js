@@ -2,13 +2,10 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import Button from 'common/Button/Button';
+import CompanionNameField from 'common/CompanionNameField/CompanionNameField';
 import IllustratedScreen from 'common/IllustratedScreen/IllustratedScreen';
-import {TextCaption} from 'common/Text/Text';
-import TextField from 'common/TextField/TextField';
-import {MAX_COMPANION_NAME_LENGTH} from 'domain/companion';
 import {countCharacters} from 'domain/text';
 import useAsyncAction from 'hooks/useAsyncAction';
-import getErrorMessage from 'localization/getErrorMessage';
 import strings from 'localization/strings';
 import {saveCompanionName} from 'store/companion/companionThunks';
 import NameScene from './scenes/NameScene';
@@ -40,31 +37,12 @@ const NameStep = ({header, name, onChangeName}) => {
       footer={
         <Button label={text.finish} isLoading={isPending} onPress={saveName} />
       }>
-      <TextField
-        label={text.label}
+      <CompanionNameField
         placeholder={text.placeholder}
         value={name}
-        error={error && getErrorMessage(error)}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
+        error={error}
         onChangeText={changeName}
         onSubmitEditing={saveName}
-        right={
-          <TextCaption
-            color={
-              characterCount > MAX_COMPANION_NAME_LENGTH
-                ? 'danger'
-                : 'textMuted'
-            }
-            style={styles.counter}>
-            {strings.common.formatCharacterCount(
-              characterCount,
-              MAX_COMPANION_NAME_LENGTH,
-            )}
-          </TextCaption>
-        }
       />
       <View style={styles.suggestions}>
         {text.suggestions.map(suggestion => (

@@ -1,5 +1,5 @@
 import Button from 'common/Button/Button';
-import useOpenSettings from 'common/SystemSettings/useOpenSettings';
+import useOpenSettings from 'hooks/useOpenSettings';
 import strings from 'localization/strings';
 
 const OpenSettingsButton = () => {

@@ -11,7 +11,6 @@ export default createThemedStyles(({colors, radius, spacing}) => ({
   reachedSegment: {backgroundColor: colors.accent},
   stepCount: {minWidth: 40, marginLeft: spacing.xs},
   introRow: {paddingHorizontal: spacing.xs, paddingVertical: spacing.sm},
-  counter: {marginRight: spacing.md},
   suggestions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   suggestion: {flexGrow: 1},
   selectedSuggestion: {

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import Fox from 'common/Fox/Fox';
-import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
+import useIsShortWindow from 'hooks/useIsShortWindow';
 import ForestScene from './ForestScene';
 import useStyles from './styles';
 

@@ -1,6 +1,6 @@
 import IconHalo from 'common/IconHalo/IconHalo';
-import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import StateMessage from 'common/StateMessage/StateMessage';
+import useIsShortWindow from 'hooks/useIsShortWindow';
 import strings from 'localization/strings';
 
 const PendingPurchase = () => {

@@ -1,8 +1,8 @@
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Card from 'common/Card/Card';
 import IconTile from 'common/IconTile/IconTile';
-import useIsShortWindow from 'common/ShortWindow/useIsShortWindow';
 import {TextBody} from 'common/Text/Text';
+import useAnnouncement from 'hooks/useAnnouncement';
+import useIsShortWindow from 'hooks/useIsShortWindow';
 import useStyles from './styles';
 
 const PlansUnavailable = ({icon, tone = 'neutral', message}) => {

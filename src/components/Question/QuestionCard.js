@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Card from 'common/Card/Card';
 import Entrance from 'common/Entrance/Entrance';
 import Fox from 'common/Fox/Fox';
 import {TextCaption, TextSubheading} from 'common/Text/Text';
+import useAnnouncement from 'hooks/useAnnouncement';
 import strings from 'localization/strings';
 import {selectCurrentBook} from 'store/books/booksSelectors';
 import {selectCompanionStage} from 'store/companion/companionSelectors';

@@ -1,6 +1,6 @@
-import useOpenUrl from 'common/ExternalLink/useOpenUrl';
 import Icon from 'common/Icon/Icon';
 import ListRow from 'common/ListRow/ListRow';
+import useOpenUrl from 'hooks/useOpenUrl';
 
 const LinkRow = ({url, ...props}) => {
   const openUrl = useOpenUrl();

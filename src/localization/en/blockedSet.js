@@ -48,8 +48,5 @@ export default {
   noAppsMessage: 'Apps that you install will show up here.',
   noResultsTitle: 'No app by that name',
   protectedApps: 'Phone, Settings and emergency apps always stay open.',
-  discardTitle: 'Discard your changes?',
   discardMessage: 'Your list will stay as it was.',
-  discard: 'Discard changes',
-  keepEditing: 'Keep editing',
 };

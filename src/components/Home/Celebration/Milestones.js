@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import useAnnouncement from 'common/Announcement/useAnnouncement';
 import Entrance from 'common/Entrance/Entrance';
 import Icon from 'common/Icon/Icon';
 import {TextBodyStrong} from 'common/Text/Text';
+import useAnnouncement from 'hooks/useAnnouncement';
 import strings from 'localization/strings';
 import {
   selectCompanionName,
