@@ -70,6 +70,10 @@ test('has a usage description for the camera only', () => {
   expect(keys).toEqual(['NSCameraUsageDescription']);
 });
 
+test('omits the disk space calls of react-native-file-access', () => {
+  expect(readText('Podfile')).toContain('$RNFANoPrivacyAPI = true');
+});
+
 test('has a 1024-pixel icon without an alpha channel', () => {
   const icon = fs.readFileSync(
     resolvePath('Foxleaf/Images.xcassets/AppIcon.appiconset/AppIcon.png'),
