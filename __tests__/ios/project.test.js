@@ -75,6 +75,8 @@ describe('the project', () => {
 });
 
 describe.each(targets)('target $name', target => {
+  const manifestPath = `${target.name}/PrivacyInfo.xcprivacy`;
+
   test('has the same settings in Debug and Release', () => {
     expect(target.debugSettings).toEqual(target.releaseSettings);
   });
@@ -95,10 +97,11 @@ describe.each(targets)('target $name', target => {
     ).toEqual([identifier]);
   });
 
-  test('bundles a privacy manifest that declares no tracking', () => {
-    const manifestPath = `${target.name}/PrivacyInfo.xcprivacy`;
-
+  test('bundles a privacy manifest', () => {
     expect(target.resources).toContain(manifestPath);
+  });
+
+  test('declares no tracking', () => {
     expect(readPropertyList(manifestPath).NSPrivacyTracking).toBe(false);
   });
 
@@ -138,8 +141,11 @@ describe.each(targets)('target $name', target => {
 });
 
 describe.each(extensionTargets)('extension $name', target => {
-  test('is built and embedded by the app', () => {
+  test('is a build dependency of the app', () => {
     expect(appTarget.dependencyNames).toContain(target.name);
+  });
+
+  test('is embedded in the app', () => {
     expect(appTarget.embeddedProducts).toContain(`${target.name}.appex`);
   });
 
