@@ -69,7 +69,7 @@ test('defines the icon that JavaScript passes to Notifee', () => {
   expect(definitions).toContain(`drawable/${iconName}`);
 });
 
-test('words the notification at zero exactly', () => {
+test('defines the exact text of the time-up notification', () => {
   expect(readFile(`${MAIN_DIRECTORY}/res/values/strings.xml`)).toContain(
     `"notification_time_up">Time\\'s up – read to earn more.<`,
   );
