@@ -38,6 +38,17 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
 
 
+def drop_database(database_url: str, database_name: str) -> None:
+    # `WITH (FORCE)` fails while autovacuum runs, unless the role may signal other roles' backends.
+    with connect_to_maintenance_database(database_url) as connection:
+        connection.execute(
+            """SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+               WHERE datname = %s AND usename = current_user""",
+            [database_name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(database_name)))
+
+
 def create_alembic_config(database_url: str) -> Config:
     return Config(
         toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
@@ -58,6 +69,4 @@ def create_temporary_database(name_prefix: str) -> Iterator[str]:
         migrate_database(database_url)
         yield database_url
     finally:
-        with connect_to_maintenance_database(database_url) as connection:
-            statement = sql.SQL("DROP DATABASE {} WITH (FORCE)")
-            connection.execute(statement.format(sql.Identifier(database_name)))
+        drop_database(database_url, database_name)
