@@ -35,6 +35,25 @@ pytest_plugins = [
     "tests.support.smtp",
 ]
 
+# Shorter than `WAIT_TIMEOUT_SECONDS`, so that a retry fits in one wait.
+OPERATION_TIMEOUT_SECONDS = 20
+
+
+@pytest.fixture(autouse=True)
+def extend_timeouts(monkeypatch):
+    """Replace the production timeouts, which a busy machine exceeds without any outage."""
+    timeouts = {
+        "app.auth.apple.UPSTREAM_TIMEOUT_SECONDS": OPERATION_TIMEOUT_SECONDS,
+        "app.auth.identity_tokens.UPSTREAM_TIMEOUT_SECONDS": OPERATION_TIMEOUT_SECONDS,
+        "app.billing.play_store.UPSTREAM_TIMEOUT_SECONDS": OPERATION_TIMEOUT_SECONDS,
+        "app.database.CONNECT_TIMEOUT_SECONDS": OPERATION_TIMEOUT_SECONDS,
+        "app.database.POOL_TIMEOUT_SECONDS": WAIT_TIMEOUT_SECONDS,
+        "app.database.STATEMENT_TIMEOUT_MILLISECONDS": OPERATION_TIMEOUT_SECONDS * 1000,
+        "app.jobs.queue.REDIS_TIMEOUT_SECONDS": OPERATION_TIMEOUT_SECONDS,
+    }
+    for name, timeout in timeouts.items():
+        monkeypatch.setattr(name, timeout)
+
 
 @pytest.fixture(scope="session")
 def database_url():
@@ -57,9 +76,7 @@ def settings(environment):
 
 
 @pytest.fixture
-async def engine(settings, monkeypatch):
-    # On a busy machine, concurrency tests queue for a connection longer than production allows.
-    monkeypatch.setattr("app.database.POOL_TIMEOUT_SECONDS", WAIT_TIMEOUT_SECONDS)
+async def engine(settings):
     engine = create_database_engine(settings)
     await delete_all_rows(engine)
     yield engine

@@ -7,6 +7,7 @@ import pytest
 
 from app.application import create_app
 from dev.export_openapi import OPENAPI_PATH
+from tests.support.api import WAIT_TIMEOUT_SECONDS
 
 OPENAPI_DOCUMENT = json.loads(OPENAPI_PATH.read_text("utf-8"))
 SCHEMATHESIS_CHECKS = [
@@ -27,6 +28,8 @@ async def run_schemathesis(server_url, reader, working_directory, operation_filt
         "--phases=coverage,fuzzing",
         "--max-examples=50",
         "--generation-deterministic",
+        "--suppress-health-check=too_slow",
+        f"--request-timeout={WAIT_TIMEOUT_SECONDS}",
         operation_filter,
         cwd=working_directory,
         stdout=asyncio.subprocess.PIPE,

@@ -9,6 +9,7 @@ import pytest
 import uvicorn
 from starlette.applications import Starlette
 
+from app.accounts.changes import publish_account_change
 from app.application import create_app
 from tests.support.api import wait_until
 
@@ -40,8 +41,20 @@ async def mount_app():
         yield mount_app
 
 
+async def wait_until_listening(change_listener, services):
+    """Wait for the first LISTEN, which makes every open WebSocket reload its account."""
+    account_id = uuid4()
+    with change_listener.subscribe_to_account(account_id) as change_event:
+        async with services.open_database() as database:
+            await publish_account_change(database, account_id)
+            await database.commit()
+        await wait_until(change_event.is_set)
+
+
 @pytest.fixture
 async def server_url(services):
     """The URL of a second instance of the API. It gets changes from `client` via PostgreSQL."""
-    async with serve_app(create_app(nullcontext(services))) as url:
+    app = create_app(nullcontext(services))
+    async with serve_app(app) as url:
+        await wait_until_listening(app.state.change_listener, services)
         yield url
