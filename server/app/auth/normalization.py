@@ -1,22 +1,13 @@
 """Reduces typed or pasted sign-in input to one canonical form."""
 
 import re
-import unicodedata
 
 from email_validator import EmailNotValidError, validate_email
 
 from app.errors import ApiError, ErrorCode
+from app.spacing import collapse_spacing, remove_spacing
 
 CODE_LENGTH = 6
-
-
-def remove_spacing(text: str) -> str:
-    """Fold full-width characters, and drop whitespace and invisible format characters."""
-    return "".join(
-        character
-        for character in unicodedata.normalize("NFKC", text)
-        if not character.isspace() and unicodedata.category(character) != "Cf"
-    )
 
 
 def normalize_email(email: str) -> str:
@@ -40,5 +31,4 @@ def normalize_code(code: str) -> str:
 
 
 def normalize_display_name(display_name: str | None) -> str | None:
-    """Collapse whitespace and control characters. PostgreSQL cannot store NUL in text."""
-    return re.sub(r"[\s\x00-\x1f\x7f]+", " ", display_name or "").strip() or None
+    return collapse_spacing(display_name or "") or None

@@ -1,6 +1,6 @@
 import re
 
-from app.auth.normalization import remove_spacing
+from app.spacing import remove_spacing
 
 SEPARATOR_PATTERN = re.compile(r"[-.:\u2010-\u2015\u2212]")
 ISBN_PATTERN = re.compile(r"(?:ISBN(?:10|13)?)?([0-9]{9}[0-9X]|97[89][0-9]{10})")

@@ -9,10 +9,10 @@ from typing import Annotated, Any, NamedTuple
 from pydantic import AfterValidator, BaseModel, BeforeValidator, Field
 from sqlmodel import SQLModel
 
-from app.auth.normalization import normalize_display_name
 from app.catalog.isbn import InvalidIsbnError, parse_isbn
 from app.catalog.models import CatalogAuthor, CatalogEdition, CatalogIsbn, CatalogWork
 from app.catalog.terms import build_name_key, build_title_key, list_title_terms, list_word_terms
+from app.spacing import collapse_spacing
 
 COLUMN_COUNT = 5
 MAX_TEXT_LENGTH = 200
@@ -35,7 +35,7 @@ def parse_reference(reference: Any) -> int | None:
 
 def clean_text(text: str) -> str:
     """Compose accents, collapse whitespace and controls, and truncate to `MAX_TEXT_LENGTH`."""
-    text = unicodedata.normalize("NFC", normalize_display_name(text) or "")
+    text = unicodedata.normalize("NFC", collapse_spacing(text))
     return text if len(text) <= MAX_TEXT_LENGTH else text[: MAX_TEXT_LENGTH - 1] + "…"
 
 

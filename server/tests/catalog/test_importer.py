@@ -90,6 +90,7 @@ def test_counts_other_record_types_separately(import_lines, capsys):
     ("fields", "expected_title"),
     [
         pytest.param({"title": " Emma\x00\x1e\tII "}, "Emma II", id="control characters"),
+        pytest.param({"title": "\x98The\x9c Trial"}, "The Trial", id="C1 control characters"),
         pytest.param({"title": "Les Mise\u0301rables"}, "Les Misérables", id="decomposed accent"),
         pytest.param({"title": "Emma :", "subtitle": "a novel"}, "Emma: a novel", id="subtitle"),
         pytest.param({"title": "x" * 201}, "x" * 199 + "…", id="too long"),
