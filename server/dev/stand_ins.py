@@ -86,7 +86,7 @@ class UnsignedReceipt(CamelModel):
 
 
 class UnsignedReceiptStore:
-    """Stands in for either store. A receipt is an `UnsignedReceipt` as JSON, and is believed."""
+    """Stands in for either store. A receipt is an `UnsignedReceipt` as JSON, never verified."""
 
     def __init__(self, store: Store) -> None:
         self._store = store

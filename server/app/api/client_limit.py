@@ -23,7 +23,7 @@ def get_client_network(request: Request) -> str:
 
 @dataclass(frozen=True)
 class ClientLimit:
-    """A dependency that counts each request, whatever its outcome, per client and route."""
+    """A dependency that counts requests per client and route, including those that then fail."""
 
     # The hourly limit, as a multiple of `client_requests_per_hour`.
     multiplier: int = 1

@@ -61,7 +61,7 @@ async def send_email_code(services: Services, challenge_id: str) -> None:
     async with services.open_database() as database:
         await acquire_advisory_lock(database, challenge_id)
         challenge = await database.get(EmailChallenge, UUID(challenge_id), with_for_update=True)
-        if challenge is None or challenge.encrypted_email is None or is_expired(challenge):
+        if challenge is None or challenge.encrypted_email is None or not is_active(challenge):
             return
 
         email = services.keyring.decrypt_text(challenge.encrypted_email)
@@ -82,7 +82,7 @@ async def redeem_code(database: AsyncSession, keyring: Keyring, email: str, code
     email_hash = hash_email(keyring, email)
     statement = select(EmailChallenge).filter_by(email_hash=email_hash).with_for_update()
     challenge = (await database.exec(statement)).first()
-    if challenge is None or challenge.code_hash is None or is_expired(challenge):
+    if challenge is None or challenge.code_hash is None or not is_active(challenge):
         raise ApiError(ErrorCode.CODE_EXPIRED, "email has no active code; request a new one")
 
     await FAILURE_LIMIT.record_hit(database, email_hash)
@@ -97,8 +97,8 @@ async def redeem_code(database: AsyncSession, keyring: Keyring, email: str, code
     return await get_or_create_account(database, AuthProvider.EMAIL, email_hash)
 
 
-def is_expired(challenge: EmailChallenge) -> bool:
+def is_active(challenge: EmailChallenge) -> bool:
     return (
-        challenge.expires_at <= get_current_time()
-        or challenge.attempt_count >= MAX_ATTEMPTS_PER_CODE
+        challenge.expires_at > get_current_time()
+        and challenge.attempt_count < MAX_ATTEMPTS_PER_CODE
     )

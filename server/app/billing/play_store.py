@@ -79,7 +79,8 @@ class PlayStoreClient:
         with translate_upstream_errors("Google Play subscription lookup"):
             response = await self._client.get(url)
             if response.status_code in UNKNOWN_TOKEN_STATUSES:
-                raise InvalidReceiptError("Google Play does not know the purchase token")
+                message = f"Google Play rejected receipt with HTTP {response.status_code}"
+                raise InvalidReceiptError(message)
             subscription = Subscription.model_validate_json(response.raise_for_status().content)
         if subscription.test_purchase is not None and not self._accept_test_purchases:
             raise InvalidReceiptError("testPurchase is not accepted")
@@ -116,7 +117,7 @@ def build_report(purchase_token: str, subscription: Subscription, now: datetime)
     needs_acknowledgement = (
         grants_access and subscription.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"
     )
-    # A plan change that is not paid for yet leaves the previous subscription in force.
+    # A plan change supersedes the previous subscription only after its payment.
     linked_token = subscription.linked_purchase_token if grants_access else None
 
     if subscription.subscription_state in FINAL_STATES:

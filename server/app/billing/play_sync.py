@@ -61,7 +61,7 @@ async def recheck_play_purchase(services: Services, purchase_id: str) -> None:
             await sync_play_purchase(database, services, purchase_token)
         except InvalidReceiptError as error:
             # Google discards a token 60 days after its expiry. Before the expiry, a rejection
-            # is no evidence of a refund, so the paid period stands and the rechecks continue.
+            # is no evidence of a refund, so `expires_at` is kept and the rechecks continue.
             logger.warning("Recheck of purchase %s was rejected: %s", purchase_id, error)
             now = get_current_time()
             is_current = purchase.expires_at > now

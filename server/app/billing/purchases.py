@@ -1,4 +1,4 @@
-"""Records store reports, and keeps each account's premium expiry in step with its purchases."""
+"""Records store reports, and derives each account's premium expiry from its purchases."""
 
 from dataclasses import dataclass
 from uuid import UUID

@@ -1,4 +1,4 @@
-"""Finds the books worth scoring. The constants bound the work, whatever the catalog's size."""
+"""Selects the candidate books for ranking. The constants bound the work for any catalog size."""
 
 from collections import defaultdict
 

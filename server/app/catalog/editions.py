@@ -11,7 +11,7 @@ from app.catalog.models import CatalogAuthor, CatalogEdition, CatalogIsbn, Catal
 
 
 def select_editions() -> Select[*tuple[Any, ...]]:
-    """Select `title`, `author` and `cover_id`. A work's author is more reliable, so it wins."""
+    """Select `title`, `author` and `cover_id`. The work's author overrides the edition's."""
     work_author = aliased(CatalogAuthor)
     author_id = func.coalesce(work_author.id, CatalogEdition.author_id)
     return (

@@ -9,7 +9,7 @@ from app.catalog.records import TableRow
 
 
 def build_upsert(table: Table, rows: list[dict[str, Any]]) -> Insert:
-    """Build one statement for all `rows`. It leaves unchanged rows alone, to avoid table bloat."""
+    """Build one statement for all `rows`. It skips unchanged rows, to avoid table bloat."""
     key_names = table.primary_key.columns.keys()
     # PostgreSQL rejects a statement that updates a row twice.
     rows_by_key = {tuple(row[name] for name in key_names): row for row in rows}
