@@ -36,13 +36,18 @@ def test_production_code_does_not_import_dev():
     assert [path for path in paths if dev_import.search(path.read_text("utf-8"))] == []
 
 
-async def test_production_has_no_test_login():
+async def test_production_verifies_identity_tokens():
     async with start_server("app") as client:
-        sign_in = await client.post("/auth/google", json={"identityToken": "not-a-token"})
-        sent_emails = await client.get("/dev/emails")
+        response = await client.post("/auth/google", json={"identityToken": "not-a-token"})
 
-    assert get_error(sign_in) == (401, "invalid_token")
-    assert get_error(sent_emails) == (404, "not_found")
+    assert get_error(response) == (401, "invalid_token")
+
+
+async def test_production_does_not_list_sent_codes():
+    async with start_server("app") as client:
+        response = await client.get("/dev/emails")
+
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_production_processes_share_codes_sessions_and_events(redis, smtp_server):

@@ -89,6 +89,13 @@ async def test_deletion_revokes_the_token_of_each_platform(client, services, app
 
     assert len(apple.revoked_refresh_tokens) == 2
     assert set(apple.revoked_refresh_tokens) == set(apple.issued_refresh_tokens)
+
+
+async def test_deletes_a_revoked_token(client, services, apple):
+    await build_reader(client, await apple.sign_in(client)).delete_account()
+
+    await run_revocations(services)
+
     assert await fetch_rows(services, AppleRefreshToken) == []
 
 

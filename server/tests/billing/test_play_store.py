@@ -1,9 +1,10 @@
 import logging
+from contextlib import aclosing
 from datetime import timedelta
 
 import pytest
 
-from app.billing.play_store import quote_token
+from app.billing.play_store import PlayStoreClient, quote_token
 from app.billing.play_sync import enqueue_play_rechecks
 from app.billing.reports import InvalidReceiptError
 from app.clock import get_current_time
@@ -48,6 +49,16 @@ async def test_rejects_another_product_or_a_test_purchase(reader, play_store, fi
     response = await reader.submit_receipt(play_store.create_subscription(**fields), "playStore")
 
     assert get_error(response) == (400, "invalid_receipt")
+
+
+async def test_accepts_a_test_purchase_when_configured(settings, play_store):
+    settings.accept_sandbox_purchases = True
+    token = play_store.create_subscription(testPurchase={})
+
+    async with aclosing(PlayStoreClient(settings, play_store.url, play_store.token_url)) as client:
+        report = await client.fetch_subscription(token)
+
+    assert report.grants_access
 
 
 async def test_acknowledges_a_purchase_once(reader, play_store, purchase_token):
@@ -109,6 +120,17 @@ async def test_daily_recheck_finds_a_refund(reader, play_store, purchase_token, 
     await recheck_after(ONE_DAY)
 
     assert not await reader.is_premium()
+
+
+@pytest.mark.parametrize("is_restore", [False, True])
+async def test_token_of_a_refunded_purchase_grants_nothing(
+    reader, play_store, purchase_token, is_restore
+):
+    play_store.update_subscription(purchase_token, "EXPIRED", get_current_time())
+
+    response = await reader.submit_receipt(purchase_token, "playStore", is_restore)
+
+    assert response.json()["premium"] is False
 
 
 async def test_does_not_recheck_before_a_day(play_store, purchase_token, recheck_after):
