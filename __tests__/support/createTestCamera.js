@@ -1,4 +1,4 @@
-import {useImperativeHandle} from 'react';
+import {useEffect, useImperativeHandle} from 'react';
 import {View} from 'react-native';
 import {createRecognitionResult} from '../../dev/camera/createRecognitionResult';
 import {SAMPLE_PAGES} from '../../dev/camera/samplePages';
@@ -15,8 +15,11 @@ const createTestCamera = () => {
     return photoUri;
   };
 
-  const CameraView = ({ref, isActive, style}) => {
+  const CameraView = ({ref, isActive, onReady, style}) => {
     useImperativeHandle(ref, () => ({capturePhoto}));
+    useEffect(() => {
+      onReady();
+    }, [onReady]);
     return isActive ? <View testID="active-camera" style={style} /> : null;
   };
 

@@ -51,7 +51,7 @@ export const createCamera = ({permissions}) => {
   const capturePhoto = async () =>
     URL.createObjectURL(await loadImageBlob(getState()));
 
-  const CameraView = ({ref, isActive, isTorchOn, onError, style}) => {
+  const CameraView = ({ref, isActive, isTorchOn, onReady, onError, style}) => {
     const uri = useImageUri(useSyncExternalStore(subscribe, getState), onError);
     useImperativeHandle(ref, () => ({capturePhoto}));
 
@@ -61,6 +61,7 @@ export const createCamera = ({permissions}) => {
           <Image
             source={{uri}}
             resizeMode="contain"
+            onLoad={onReady}
             style={[styles.image, isTorchOn && styles.torch]}
           />
         )}

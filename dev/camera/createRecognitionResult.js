@@ -32,7 +32,7 @@ export const combineBlocks = blocks => ({
   blocks,
 });
 
-export const wrapParagraphs = paragraphs =>
+const wrapParagraphs = paragraphs =>
   paragraphs.flatMap(paragraph =>
     wrapText(paragraph, line => line.length <= CHARACTERS_PER_LINE),
   );

@@ -30,7 +30,8 @@ const LiveCamera = ({
   const {camera, haptics} = useServices();
   const cameraRef = useRef(null);
   const isFocused = useIsFocused();
-  const isActive = useSelector(selectIsForeground) && isFocused;
+  const isForeground = useSelector(selectIsForeground);
+  const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [rejection, setRejection] = useState(null);
 
@@ -47,20 +48,24 @@ const LiveCamera = ({
       headerRight={<TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
       footer={
         <Shutter
-          disabled={isBusy || isShutterDisabled}
+          disabled={!isReady || isBusy || isShutterDisabled}
           onPress={capturePhoto}
         />
       }>
       <Viewfinder
         isBusy={isBusy}
         overlay={isBusy ? <BusyIndicator message={busyMessage} /> : overlay}>
-        <camera.CameraView
-          ref={cameraRef}
-          isActive={isActive}
-          isTorchOn={isActive && isTorchOn}
-          onError={onCameraError}
-          style={StyleSheet.absoluteFill}
-        />
+        {/* On Android, another screen's camera would unbind a mounted one for good. */}
+        {isFocused ? (
+          <camera.CameraView
+            ref={cameraRef}
+            isActive={isForeground}
+            isTorchOn={isTorchOn}
+            onReady={() => setIsReady(true)}
+            onError={onCameraError}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : null}
       </Viewfinder>
       <View style={styles.controls}>
         <TextCaption color="onCameraMuted" align="center">
