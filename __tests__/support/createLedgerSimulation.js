@@ -58,6 +58,7 @@ const createLedgerSimulation = async platform => {
       model.isStrictEndExact = !row.is_provisional;
     } else if (row?.expires_at !== previousRow?.expires_at) {
       model.strictEndTime += millisecondsInDay;
+      model.isStrictEndExact &&= !row.is_provisional;
     }
   };
 

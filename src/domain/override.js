@@ -1,5 +1,5 @@
 import AppError from './AppError';
-import {getUsedCount, isActive} from './restriction';
+import {getUsedCount, isRestrictionActive} from './restriction';
 import {matchesPhrase} from './text';
 
 export const OVERRIDE_SECONDS = 300;
@@ -18,7 +18,7 @@ export const assertOverrideAllowed = ({
   openOverride,
   clock,
 }) => {
-  if (isActive(restrictions.strictMode, clock)) {
+  if (isRestrictionActive(restrictions.strictMode, clock)) {
     throw new AppError('strictModeActive', 'Strict Mode forbids overrides');
   }
   if (openOverride) {

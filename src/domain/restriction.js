@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import {getNextLocalMidnight} from './day';
 
 /**
@@ -8,7 +9,7 @@ import {getNextLocalMidnight} from './day';
  * @property {number} startedAt
  * @property {number} expiresAt
  * @property {number} usedCount Quotas only; otherwise 0.
- * @property {boolean} isProvisional Whether it started on an unverified clock.
+ * @property {boolean} isProvisional Whether an unverified clock set expiresAt.
  */
 
 export const STRICT_MODE = 'strictMode';
@@ -17,6 +18,8 @@ export const PAGE_QUOTA = 'pageQuota';
 export const OVERRIDE_QUOTA = 'overrideQuota';
 
 const QUOTA_NAMES = [PAGE_QUOTA, OVERRIDE_QUOTA];
+// The shortest day under daylight saving time.
+const MIN_RESET_INTERVAL_MS = 23 * millisecondsInHour;
 
 export const getSecondsUntil = (provenTimeMs, clock) =>
   Math.max(0, Math.ceil((provenTimeMs - clock.provenTimeMs) / 1000));
@@ -24,13 +27,17 @@ export const getSecondsUntil = (provenTimeMs, clock) =>
 export const getRemainingSeconds = (restriction, clock) =>
   restriction ? getSecondsUntil(restriction.expiresAt, clock) : 0;
 
-export const isActive = (restriction, clock) =>
+export const isRestrictionActive = (restriction, clock) =>
   getRemainingSeconds(restriction, clock) > 0;
 
 /** Adds `durationMs` to an active restriction, or starts a new one. */
 export const extendRestriction = (restriction, durationMs, clock) =>
-  isActive(restriction, clock)
-    ? {...restriction, expiresAt: restriction.expiresAt + durationMs}
+  isRestrictionActive(restriction, clock)
+    ? {
+        ...restriction,
+        expiresAt: restriction.expiresAt + durationMs,
+        isProvisional: !clock.isVerified,
+      }
     : {
         startedAt: clock.provenTimeMs,
         expiresAt: clock.provenTimeMs + durationMs,
@@ -39,15 +46,24 @@ export const extendRestriction = (restriction, durationMs, clock) =>
       };
 
 export const getUsedCount = (quota, clock) =>
-  isActive(quota, clock) ? quota.usedCount : 0;
+  isRestrictionActive(quota, clock) ? quota.usedCount : 0;
+
+// Without the minimum, each step west in time zones would bring another midnight.
+const getNextResetTime = (previousQuota, clock) =>
+  Math.max(
+    getNextLocalMidnight(clock.provenTimeMs),
+    previousQuota?.usedCount > 0
+      ? previousQuota.expiresAt + MIN_RESET_INTERVAL_MS
+      : 0,
+  );
 
 /** The first use fixes the reset time, so a later time-zone change cannot move it. */
 export const consumeQuota = (quota, clock) =>
-  getUsedCount(quota, clock) > 0
+  isRestrictionActive(quota, clock)
     ? {...quota, usedCount: quota.usedCount + 1}
     : {
         startedAt: clock.provenTimeMs,
-        expiresAt: getNextLocalMidnight(clock.provenTimeMs),
+        expiresAt: getNextResetTime(quota, clock),
         usedCount: 1,
         isProvisional: !clock.isVerified,
       };
@@ -59,7 +75,7 @@ export const correctRestriction = (name, restriction, correctionMs) => {
   }
   const startedAt = restriction.startedAt + correctionMs;
   const expiresAt = QUOTA_NAMES.includes(name)
-    ? getNextLocalMidnight(startedAt)
+    ? Math.max(getNextLocalMidnight(startedAt), restriction.expiresAt)
     : restriction.expiresAt + correctionMs;
   return {...restriction, startedAt, expiresAt, isProvisional: false};
 };

@@ -147,3 +147,17 @@ test('does not reset the quota when the time is confirmed after a reboot', async
 
   expect(app.select(selectRemainingOverrideCount)).toBe(2);
 });
+
+test('gives no second reset when midnight reaches a time zone further west', async () => {
+  const app = await createTestApp({
+    startTime: TWO_MINUTES_TO_MIDNIGHT,
+    usedOverrideCount: 1,
+  });
+  setTimeZone('America/Chicago');
+  await requestOverride(app);
+
+  app.phone.advanceTime(secondsInHour);
+  await app.resumeApp();
+
+  expect(app.select(selectRemainingOverrideCount)).toBe(2);
+});

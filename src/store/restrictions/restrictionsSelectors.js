@@ -1,4 +1,4 @@
-import {getRemainingSeconds, isActive} from 'domain/restriction';
+import {getRemainingSeconds, isRestrictionActive} from 'domain/restriction';
 import {selectCurrentTime} from 'store/clock/clockSelectors';
 
 export const selectRestrictionRemainingSeconds = (state, name) =>
@@ -7,7 +7,7 @@ export const selectRestrictionRemainingSeconds = (state, name) =>
 /** Returns the time to show as the end of a restriction, or null if it is inactive. */
 export const selectRestrictionEndTime = (state, name) => {
   const restriction = state.restrictions[name];
-  if (!isActive(restriction, state.clock)) {
+  if (!isRestrictionActive(restriction, state.clock)) {
     return null;
   }
   const remainingMs = restriction.expiresAt - state.clock.provenTimeMs;

@@ -7,7 +7,7 @@ import {
 } from 'database/settingsRepository';
 import AppError from 'domain/AppError';
 import {getLocalDay} from 'domain/day';
-import {isActive} from 'domain/restriction';
+import {isRestrictionActive} from 'domain/restriction';
 import {assertDailyGoalValid} from 'domain/streak';
 import {getEstimatedTime} from 'domain/trustedClock';
 import {syncEnforcement} from 'store/enforcement/enforcementThunks';
@@ -26,7 +26,7 @@ export const saveBlockedSet =
         const {selectionToken: previousToken, isSelectionVoided} =
           await getSettings(transaction);
         if (
-          isActive(strictMode, clock) &&
+          isRestrictionActive(strictMode, clock) &&
           !isSelectionVoided &&
           !(await screenTime.containsSelection(selectionToken, previousToken))
         ) {

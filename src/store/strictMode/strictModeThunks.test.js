@@ -174,6 +174,19 @@ describe('ending', () => {
     },
   );
 
+  test('keeps the end time shown for an extension after an offline reboot', async () => {
+    const app = await createTestApp({strictDayCount: 1});
+    app.phone.network.setState({isOnline: false});
+    app.phone.rebootPhone(2 * secondsInDay);
+    await app.restartApp();
+    await app.dispatch(startStrictMode(1));
+
+    app.phone.network.setState({isOnline: true});
+    await app.resumeApp();
+
+    expect(app.select(selectStrictRemainingSeconds)).toBe(2 * secondsInDay);
+  });
+
   test('keeps the chosen duration when it started after an offline reboot', async () => {
     const app = await createTestApp();
     app.phone.network.setState({isOnline: false});
