@@ -16,7 +16,7 @@ test('render error', async ({app, page}) => {
   await app.launchApp();
 
   await app.runOnPhone(phone => {
-    phone.services.linking = null;
+    phone.services.linking.subscribe = null;
     phone.apps.restartFoxleaf();
   });
 

@@ -39,6 +39,8 @@ const openAccountSocket = ({
   return () => {
     clearTimeout(timeoutId);
     socket.onclose = null;
+    // On Android, close() does nothing while the socket is connecting.
+    socket.onopen = () => socket.close();
     socket.close();
   };
 };

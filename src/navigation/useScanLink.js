@@ -1,5 +1,7 @@
 import {useEffect} from 'react';
+import {useDispatch} from 'react-redux';
 import useServices from 'hooks/useServices';
+import {consumeLaunchUrl} from 'store/app/appThunks';
 import {ROUTE_HOME, ROUTE_QUESTION, ROUTE_SCAN} from './routes';
 
 const SCAN_URL = 'foxleaf://scan';
@@ -19,6 +21,7 @@ const openScan = navigation => {
 
 /** Opens Scan for the link of the shield and its notifications, the app's only deep link. */
 const useScanLink = (navigation, isNavigationReady) => {
+  const dispatch = useDispatch();
   const {linking} = useServices();
 
   useEffect(() => {
@@ -30,9 +33,9 @@ const useScanLink = (navigation, isNavigationReady) => {
         openScan(navigation);
       }
     };
-    linking.getInitialUrl().then(handleUrl);
+    dispatch(consumeLaunchUrl()).then(handleUrl);
     return linking.subscribe(handleUrl);
-  }, [isNavigationReady, linking, navigation]);
+  }, [dispatch, isNavigationReady, linking, navigation]);
 };
 
 export default useScanLink;

@@ -4,7 +4,14 @@ import {TextLabel} from 'common/Text/Text';
 import useStyles from './styles';
 
 /** Each of `options` is `{value, label}`, with optional `icon` and `aria-label`. */
-const SegmentedControl = ({options, value, onChange, style, ...props}) => {
+const SegmentedControl = ({
+  options,
+  value,
+  isFullWidth = false,
+  onChange,
+  style,
+  ...props
+}) => {
   const styles = useStyles();
 
   return (
@@ -16,7 +23,11 @@ const SegmentedControl = ({options, value, onChange, style, ...props}) => {
           aria-label={option['aria-label']}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={({pressed}) => [styles.target, pressed && styles.pressed]}>
+          style={({pressed}) => [
+            styles.target,
+            isFullWidth && styles.wideTarget,
+            pressed && styles.pressed,
+          ]}>
           <View
             style={[styles.segment, option.value === value && styles.selected]}>
             {option.icon ? <Icon name={option.icon} size={14} /> : null}

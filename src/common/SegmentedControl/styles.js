@@ -8,14 +8,14 @@ export default createThemedStyles(({colors, radius, sizes, spacing}) => ({
     backgroundColor: colors.track,
   },
   target: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
   },
+  wideTarget: {flexGrow: 1},
   pressed: {opacity: 0.6},
   segment: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

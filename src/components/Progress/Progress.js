@@ -43,6 +43,7 @@ const Progress = ({navigation}) => {
     <RangeControl
       dayCount={dayCount}
       isPremium={isPremium}
+      isFullWidth={!hasWideHeader}
       onChange={changeRange}
     />
   );

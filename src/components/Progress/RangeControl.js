@@ -14,7 +14,7 @@ const createOption = (dayCount, isLocked) => ({
   }),
 });
 
-const RangeControl = ({dayCount, isPremium, onChange}) => (
+const RangeControl = ({dayCount, isPremium, isFullWidth, onChange}) => (
   <SegmentedControl
     aria-label={strings.progress.range}
     options={[
@@ -22,6 +22,7 @@ const RangeControl = ({dayCount, isPremium, onChange}) => (
       createOption(PREMIUM_CHART_DAY_COUNT, !isPremium),
     ]}
     value={dayCount}
+    isFullWidth={isFullWidth}
     onChange={onChange}
   />
 );

@@ -40,3 +40,10 @@ test('textHash changes with one word', () => {
     analyzeText(PAGE_TEXT).textHash,
   );
 });
+
+test('ignores a line that has no frame', () => {
+  const result = createRecognitionResult(SAMPLE_PAGES[0]);
+  const blocks = [...result.blocks, {text: 'x', lines: [{text: 'x'}]}];
+
+  expect(analyzePage({...result, blocks})).toEqual(analyzePage(result));
+});

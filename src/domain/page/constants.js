@@ -1,7 +1,7 @@
 /** Marks the missing word in a cloze sentence. */
 export const BLANK = '_____';
 
-export const CHOICE_COUNT = 4;
+const CHOICE_COUNT = 4;
 export const DISTRACTOR_COUNT = CHOICE_COUNT - 1;
 
 export const MIN_CHARACTER_COUNT = 400;

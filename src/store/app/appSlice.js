@@ -8,6 +8,7 @@ const appSlice = createSlice({
     launchErrorCode: null,
     isOnline: true,
     isForeground: true,
+    isLaunchUrlRead: false,
   },
   reducers: {
     launchSucceeded: state => {
@@ -17,6 +18,9 @@ const appSlice = createSlice({
     launchFailed: (state, {payload: errorCode}) => {
       state.launchStatus = 'failed';
       state.launchErrorCode = errorCode;
+    },
+    launchUrlRead: state => {
+      state.isLaunchUrlRead = true;
     },
     connectivityChanged: (state, {payload: isOnline}) => {
       state.isOnline = isOnline;
@@ -30,6 +34,7 @@ const appSlice = createSlice({
 export const {
   launchSucceeded,
   launchFailed,
+  launchUrlRead,
   connectivityChanged,
   foregroundChanged,
 } = appSlice.actions;

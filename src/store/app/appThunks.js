@@ -6,7 +6,7 @@ import {syncEnforcement} from 'store/enforcement/enforcementThunks';
 import {loadCachedBalance} from 'store/ledger/ledgerCache';
 import {loadPermissions} from 'store/permissions/permissionsThunks';
 import {selectIsOnline} from './appSelectors';
-import {launchFailed, launchSucceeded} from './appSlice';
+import {launchFailed, launchSucceeded, launchUrlRead} from './appSlice';
 
 /** Reads what can change on the phone while the app is closed. Needs no network. */
 export const syncWithPhone = () => dispatch =>
@@ -30,3 +30,14 @@ export const launchApp = () => async dispatch => {
     await dispatch(loadCachedBalance());
   }
 };
+
+/** Resolves with the launch URL once, so that a recovery does not reopen its screen. */
+export const consumeLaunchUrl =
+  () =>
+  async (dispatch, getState, {linking}) => {
+    if (getState().app.isLaunchUrlRead) {
+      return null;
+    }
+    dispatch(launchUrlRead());
+    return linking.getInitialUrl();
+  };

@@ -1,3 +1,4 @@
+import {daysInWeek} from 'date-fns/constants';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {TextCaption} from 'common/Text/Text';
@@ -9,8 +10,6 @@ import Plot from './Plot';
 import useStyles, {MAX_AXIS_FONT_SCALE} from './styles';
 import Tooltip from './Tooltip';
 
-const DAYS_IN_WEEK = 7;
-
 const text = strings.progress;
 
 const getAxisLabel = (columns, index) => {
@@ -19,10 +18,10 @@ const getAxisLabel = (columns, index) => {
   if (daysAgo === 0) {
     return text.today;
   }
-  if (columns.length <= DAYS_IN_WEEK) {
+  if (columns.length <= daysInWeek) {
     return text.formatWeekdayInitial(day);
   }
-  return daysAgo % DAYS_IN_WEEK === 0 ? text.formatShortDate(day) : null;
+  return daysAgo % daysInWeek === 0 ? text.formatShortDate(day) : null;
 };
 
 /** Each of `columns` is `{day, description, bars: [{value, color}]}`, ending today. */
@@ -55,7 +54,7 @@ const BarChart = ({columns, goal = 0}) => {
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
         style={[
           styles.columns,
-          columns.length > DAYS_IN_WEEK && styles.narrowColumns,
+          columns.length > daysInWeek && styles.narrowColumns,
         ]}>
         <Plot
           width={width}

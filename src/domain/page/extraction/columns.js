@@ -1,5 +1,5 @@
 import {sortBy} from '../collections';
-import {countCharacters, getMedianLine, getWidth} from './lines';
+import {sumTextLength, getMedianLine, getWidth} from './lines';
 
 const MAX_COLUMN_COUNT = 8;
 
@@ -33,7 +33,7 @@ const groupIntoColumns = lines => {
       left: typicalLine.left,
       lineLength: getMedianLine(columnLines, line => line.text.length).text
         .length,
-      characterCount: countCharacters(columnLines),
+      characterCount: sumTextLength(columnLines),
     });
     remainingLines = remainingLines.filter(
       line => !isInColumn(line, typicalLine),

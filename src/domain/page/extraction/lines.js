@@ -5,16 +5,19 @@ const MIN_GUTTER_WIDTH_IN_WORD_HEIGHTS = 2.5;
 
 export const getWidth = box => box.right - box.left;
 export const getHeight = box => box.bottom - box.top;
-export const countCharacters = lines => sumBy(lines, line => line.text.length);
+export const sumTextLength = lines => sumBy(lines, line => line.text.length);
 
 /** The median by `getValue`, weighted by text length so that noise counts little. */
 export const getMedianLine = (lines, getValue) => {
-  let remainingCount = countCharacters(lines) / 2;
+  let remainingCount = sumTextLength(lines) / 2;
   return sortBy(lines, getValue).find(line => {
     remainingCount -= line.text.length;
     return remainingCount <= 0;
   });
 };
+
+// ML Kit omits the frame when it has no bounding box.
+const hasFrame = ({frame}) => Boolean(frame);
 
 const createBox = ({left, top, width, height}, quarterTurnCount) => {
   let box = {left, top, right: left + width, bottom: top + height};
@@ -31,7 +34,9 @@ const createBox = ({left, top, width, height}, quarterTurnCount) => {
 
 const scoreRotation = (blocks, quarterTurnCount) =>
   sumBy(blocks, ({lines}) => {
-    const boxes = lines.map(({frame}) => createBox(frame, quarterTurnCount));
+    const boxes = lines
+      .filter(hasFrame)
+      .map(({frame}) => createBox(frame, quarterTurnCount));
     return boxes.filter(
       (box, index) =>
         getWidth(box) > getHeight(box) &&
@@ -74,11 +79,11 @@ export const getUprightLines = blocks => {
     ...createBox(frame, quarterTurnCount),
   });
   return blocks
-    .flatMap(block => block.lines)
+    .flatMap(block => block.lines.filter(hasFrame))
     .flatMap(line =>
       splitAtGutter(
         createTextBox(line),
-        (line.elements ?? []).map(createTextBox),
+        (line.elements ?? []).filter(hasFrame).map(createTextBox),
       ),
     );
 };

@@ -10,7 +10,7 @@ import {isCapitalized, isCapitalizedMidSentence} from '../words';
  * @property {string} category Choices of one category are equally plausible.
  * @property {number} contextHintCount How many neighbors hint at the word.
  * @property {string} [determiner] The kind of word that starts its phrase.
- * @property {boolean} [isFrequent] Whether it is anyone's first guess.
+ * @property {boolean} [isFrequent] Whether it is a high-frequency noun.
  * @property {boolean} isInVocabulary Whether a dictionary confirms the spelling.
  *
  * @typedef {object} Language

@@ -11,7 +11,7 @@ import {generateQuestions} from './generateQuestions';
 const ENGLISH_TEXTS = SAMPLE_PAGES.map(({paragraphs}) => paragraphs.join('\n'));
 const [PAGE_TEXT] = ENGLISH_TEXTS;
 
-const generateSeeded = (text, askedQuestions) =>
+const generateSeededQuestions = (text, askedQuestions) =>
   generateQuestions(text, createSeededRandom(), askedQuestions);
 
 const getDistractors = question =>
@@ -83,10 +83,10 @@ describe('cloze', () => {
   });
 
   test('passes over a sentence with a misread word', () => {
-    const [question] = generateSeeded(PAGE_TEXT);
+    const [question] = generateSeededQuestions(PAGE_TEXT);
     const answer = getAnswer(question);
 
-    const rescanQuestions = generateSeeded(
+    const rescanQuestions = generateSeededQuestions(
       PAGE_TEXT.replace(answer, `${answer}, wlth`),
     );
 
@@ -98,7 +98,9 @@ describe('cloze', () => {
 
 describe('word recall', () => {
   test('replaces the cloze when every sentence is misread', () => {
-    expect(generateSeeded(misreadEverySentence(PAGE_TEXT))).toMatchObject([
+    expect(
+      generateSeededQuestions(misreadEverySentence(PAGE_TEXT)),
+    ).toMatchObject([
       {kind: 'wordRecall', sentence: null},
       {kind: 'wordRecall', sentence: null},
     ]);
@@ -107,14 +109,16 @@ describe('word recall', () => {
   test('replaces the cloze when much of the page is noise', () => {
     const noise = 'ae wlth tbe rnore ol tlie ~ sorne lhat frorn wben | ';
 
-    const [question] = generateSeeded(`${PAGE_TEXT}\n${noise.repeat(4)}`);
+    const [question] = generateSeededQuestions(
+      `${PAGE_TEXT}\n${noise.repeat(4)}`,
+    );
 
     expect(question.kind).toBe('wordRecall');
   });
 
   test('offers only one word that is on the page in any inflection', () => {
     for (const text of ENGLISH_TEXTS) {
-      const [question] = generateSeeded(misreadEverySentence(text));
+      const [question] = generateSeededQuestions(misreadEverySentence(text));
 
       expect(
         question.choices.filter(choice =>
@@ -125,7 +129,7 @@ describe('word recall', () => {
   });
 
   test('offers distractors in the language of the page', () => {
-    const [question] = generateSeeded(
+    const [question] = generateSeededQuestions(
       `${FOREIGN_PAGES.german}\n${'~ | '.repeat(5)}`,
     );
 
@@ -136,28 +140,28 @@ describe('word recall', () => {
 });
 
 describe('a rescan after a failure', () => {
-  const askRepeatedly = scanCount =>
+  const generateRescanQuestions = scanCount =>
     Array.from({length: scanCount}).reduce(
       askedQuestions => [
         ...askedQuestions,
-        ...generateSeeded(PAGE_TEXT, askedQuestions),
+        ...generateSeededQuestions(PAGE_TEXT, askedQuestions),
       ],
       [],
     );
 
   test('gets new answers while the page has any', () => {
-    expect(new Set(askRepeatedly(6).map(getAnswer)).size).toBe(12);
+    expect(new Set(generateRescanQuestions(6).map(getAnswer)).size).toBe(12);
   });
 
   test('gets another sentence although the earlier photo was read differently', () => {
-    const [question] = generateSeeded(PAGE_TEXT);
+    const [question] = generateSeededQuestions(PAGE_TEXT);
     const askedQuestion = {
       ...question,
       sentence: question.sentence.replace(/^\S+/, 'Tbe'),
       choices: ['violin', 'violin', 'violin', 'violin'],
     };
 
-    const rescanQuestions = generateSeeded(PAGE_TEXT, [askedQuestion]);
+    const rescanQuestions = generateSeededQuestions(PAGE_TEXT, [askedQuestion]);
 
     expect(
       rescanQuestions.map(({sentence}) => sentence === question.sentence),
@@ -165,7 +169,7 @@ describe('a rescan after a failure', () => {
   });
 
   test('still gets two questions when all have been asked', () => {
-    expect(askRepeatedly(20)).toHaveLength(40);
+    expect(generateRescanQuestions(20)).toHaveLength(40);
   });
 });
 
@@ -185,7 +189,7 @@ describe('a page without prose', () => {
     ],
     ['an empty text', []],
   ])('gets no question from %s', (description, lines) => {
-    expect(generateSeeded(lines.join('\n'))).toEqual([]);
+    expect(generateSeededQuestions(lines.join('\n'))).toEqual([]);
   });
 });
 
@@ -197,7 +201,7 @@ test('returns two questions or none for any noise within a page', () => {
       (noise, index) => {
         const text = PAGE_TEXT.slice(0, index) + noise + PAGE_TEXT.slice(-200);
 
-        expect([0, 2]).toContain(generateSeeded(text).length);
+        expect([0, 2]).toContain(generateSeededQuestions(text).length);
       },
     ),
     {seed: 1, numRuns: 50},

@@ -28,7 +28,7 @@ const findUnmatchedMarks = text => {
 
 /**
  * Adds the quotation marks that a sentence cut out of a dialogue lacks. A lone
- * mark at either end is removed instead, because it may be a speck.
+ * mark at either end is removed instead, because it may be recognition noise.
  */
 export const balanceQuotes = text => {
   const unquotedText = text.replace(/^["“„«»‘] ?| ?["”“»«’]$/, '');

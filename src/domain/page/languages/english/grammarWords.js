@@ -63,7 +63,7 @@ export const VAGUE_NOUNS = createWordSet(`
   worse worst better eldest utmost truth
 `);
 
-/** Nouns so frequent in prose that they are anyone's first guess. */
+/** High-frequency nouns, which are guessable without the page. */
 export const FREQUENT_NOUNS = createWordSet(`
   brother chair child children church corner country daughter doctor earth
   family father fingers floor friend friends garden ground hands heart house
