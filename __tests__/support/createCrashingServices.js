@@ -5,7 +5,7 @@
 const createCrashingServices = services => {
   let remainingCallCount = Infinity;
 
-  const withCrash =
+  const injectCrash =
     method =>
     async (...args) => {
       if (remainingCallCount-- <= 0) {
@@ -23,14 +23,14 @@ const createCrashingServices = services => {
       ...services,
       database: {
         openConnection: async () => ({
-          execute: withCrash((await database.openConnection()).execute),
+          execute: injectCrash((await database.openConnection()).execute),
         }),
       },
       screenTime: {
         ...screenTime,
-        getStatus: withCrash(screenTime.getStatus),
-        applyPolicy: withCrash(screenTime.applyPolicy),
-        clearPolicy: withCrash(screenTime.clearPolicy),
+        getStatus: injectCrash(screenTime.getStatus),
+        applyPolicy: injectCrash(screenTime.applyPolicy),
+        clearPolicy: injectCrash(screenTime.clearPolicy),
       },
     },
   };

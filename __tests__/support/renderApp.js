@@ -52,7 +52,7 @@ const renderApp = async (options = {}) => {
     user,
     press,
     pressButton: async name => press(await screen.findByRole('button', {name})),
-    /** Runs animations and timeouts of `durationMs`; the phone's time stands still. */
+    /** Runs animations and timeouts of `durationMs`; the phone's time does not advance. */
     flushUpdates,
     /** Changes the phone while Foxleaf is in front. */
     changePhone: change => runAndFlush(change, TICK_INTERVAL_MS),

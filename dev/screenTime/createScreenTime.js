@@ -29,7 +29,7 @@ const createScreenTime = ({
     manufacturer: 'google',
   });
 
-  const withFault = (methodName, method) => async argument => {
+  const injectFault = (methodName, method) => async argument => {
     if (store.getState().failingMethods.includes(methodName)) {
       throw new Error(`Simulated failure of ${methodName}`);
     }
@@ -67,9 +67,9 @@ const createScreenTime = ({
     ...store,
     service: {
       platform,
-      getStatus: withFault('getStatus', enforcer.getStatus),
-      applyPolicy: withFault('applyPolicy', applyPolicy),
-      clearPolicy: withFault('clearPolicy', enforcer.clearPolicy),
+      getStatus: injectFault('getStatus', enforcer.getStatus),
+      applyPolicy: injectFault('applyPolicy', applyPolicy),
+      clearPolicy: injectFault('clearPolicy', enforcer.clearPolicy),
       containsSelection: async (token, previousToken) => {
         const selection = parseSelectionToken(token);
         const previousSelection = parseSelectionToken(previousToken);

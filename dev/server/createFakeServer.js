@@ -64,7 +64,7 @@ const createFakeServer = () => {
     }),
   };
 
-  const adapter = async config => {
+  const handleRequest = async config => {
     const route = `${config.method} ${config.url}`;
     const body = config.data && JSON.parse(config.data);
     const sessionToken = config.headers.Authorization?.replace('Bearer ', '');
@@ -95,7 +95,7 @@ const createFakeServer = () => {
 
   return {
     baseUrl: 'http://127.0.0.1',
-    adapter,
+    adapter: handleRequest,
     createSocket,
     requests,
     /** Makes `route`, such as 'delete /account', fail until restoreRoute. */

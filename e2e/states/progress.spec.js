@@ -42,7 +42,7 @@ const getFirstRow = page =>
   page.getByRole('button', {name: /2 minutes earned$/}).first();
 
 /** Restarts the app with a history query that fails, or else never settles. */
-const breakHistoryQuery = (app, shouldFail) =>
+const setHistoryQueryFailure = (app, shouldFail) =>
   app.runOnPhone((phone, isFailure) => {
     const {database} = phone.services;
     const {openConnection} = database;
@@ -104,7 +104,7 @@ test('history with a long title', async ({app, page}) => {
 
 test('history loading', async ({app, page}) => {
   await app.launchApp({dailyPageCounts: [1]});
-  await breakHistoryQuery(app, false);
+  await setHistoryQueryFailure(app, false);
   await app.pressButton('Progress');
   await expect(page.getByLabel('Loading')).toBeVisible();
   await app.captureState('progress-loading');
@@ -112,7 +112,7 @@ test('history loading', async ({app, page}) => {
 
 test('history failure', async ({app, page}) => {
   await app.launchApp({dailyPageCounts: [1]});
-  await breakHistoryQuery(app, true);
+  await setHistoryQueryFailure(app, true);
   await app.pressButton('Progress');
   await expect(page.getByText("Couldn't load your pages.")).toBeVisible();
   await app.captureState('progress-failed');

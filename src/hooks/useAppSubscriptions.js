@@ -21,7 +21,7 @@ const useSubscription = (createSubscriptionThunk, isEnabled = true) => {
   );
 };
 
-/** Keeps the store in step with the phone and the server after launch. */
+/** Keeps the store synchronized with the phone and the server after launch. */
 const useAppSubscriptions = () => {
   const isForeground = useSelector(selectIsForeground);
   const isOnline = useSelector(selectIsOnline);

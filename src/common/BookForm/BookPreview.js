@@ -11,8 +11,8 @@ const BookPreview = ({title, coverUrl}) => {
   const [debouncedTitle, setDebouncedTitle] = useState(title);
 
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedTitle(title), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setDebouncedTitle(title), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
   }, [title]);
 
   return isShortWindow ? null : (

@@ -2,6 +2,8 @@ import {Text} from 'react-native';
 import useTheme from 'theme/useTheme';
 import styles from './styles';
 
+export const MAX_BALANCE_FONT_SCALE = 1.15;
+
 const ThemedText = ({variant, color = 'text', align, style, ...props}) => {
   const {colors} = useTheme();
 
@@ -20,7 +22,11 @@ const ThemedText = ({variant, color = 'text', align, style, ...props}) => {
 
 // The two display sizes limit their scaling so that a word fits 320 points.
 export const TextBalance = props => (
-  <ThemedText variant="balance" maxFontSizeMultiplier={1.15} {...props} />
+  <ThemedText
+    variant="balance"
+    maxFontSizeMultiplier={MAX_BALANCE_FONT_SCALE}
+    {...props}
+  />
 );
 
 export const TextTitle = props => (

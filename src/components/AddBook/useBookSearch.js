@@ -47,7 +47,7 @@ const useBookSearch = ({title, isbn}) => {
       return undefined;
     }
     let isStale = false;
-    const timer = setTimeout(async () => {
+    const timeoutId = setTimeout(async () => {
       const response = await requestBooks(bookLookup, {title, isbn});
       if (!isStale) {
         setResult({...response, requestKey});
@@ -55,7 +55,7 @@ const useBookSearch = ({title, isbn}) => {
     }, SEARCH_DEBOUNCE_MS);
     return () => {
       isStale = true;
-      clearTimeout(timer);
+      clearTimeout(timeoutId);
     };
   }, [bookLookup, isbn, requestKey, skippedStatus, title]);
 

@@ -17,7 +17,7 @@ const StreakCard = ({isHighlighted}) => {
   const dailyStats = useSelector(state =>
     selectRecentDailyStats(state, FLAME_COUNT),
   );
-  const unlitColor = isHighlighted ? 'surface' : 'track';
+  const inactiveColor = isHighlighted ? 'surface' : 'track';
 
   return (
     <StatCard
@@ -31,7 +31,7 @@ const StreakCard = ({isHighlighted}) => {
             key={day}
             name="fire"
             size={20}
-            color={isGoalMet ? 'streak' : unlitColor}
+            color={isGoalMet ? 'streak' : inactiveColor}
             style={styles.flame}
           />
         ))}

@@ -28,7 +28,7 @@ const ReadingAction = () => {
         />
       )}
       <TextCaption align="center">
-        {strings.override.formatReadingHint(secondsPerPage)}
+        {strings.home.formatEarningRate(secondsPerPage)}
       </TextCaption>
     </>
   );

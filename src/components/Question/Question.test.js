@@ -83,12 +83,19 @@ describe('a correct answer', () => {
     expect(playSuccess).toHaveBeenCalledTimes(1);
   });
 
-  test('credits once and returns to Home after a double tap', async () => {
+  test('credits once after a double tap', async () => {
     const app = await renderQuestion();
 
     await pressTwice(app, app.correctChoice);
 
     expect(app.phone.enforcer.getAvailableSeconds()).toBe(120);
+  });
+
+  test('returns to Home after a double tap', async () => {
+    const app = await renderQuestion();
+
+    await pressTwice(app, app.correctChoice);
+
     expect(getCurrentRoute().name).toBe(ROUTE_HOME);
   });
 

@@ -31,8 +31,6 @@ export default {
   formatStrictMessage: endTime =>
     `Overrides are off until\n${time.formatDateTime(endTime)}.`,
   unverifiedTime: 'Until then, your overrides may come back late.',
-  formatReadingHint: secondsPerPage =>
-    `One page opens your apps for ${common.formatMinutes(secondsPerPage / 60)}.`,
   scan: 'Scan a page instead',
   signIn: 'Sign in to earn time',
 };

@@ -1,13 +1,12 @@
+import {minutesInDay} from 'date-fns/constants';
 import {format} from 'date-fns/format';
 import pluralize from 'localization/pluralize';
-
-const MINUTES_IN_DAY = 24 * 60;
 
 /** Gives the two largest units, as in "6 days 23 hr", "3 hr 5 min" or "1 min". */
 const formatTimeLeft = seconds => {
   const totalMinutes = Math.ceil(seconds / 60);
-  const days = Math.floor(totalMinutes / MINUTES_IN_DAY);
-  const hours = Math.floor((totalMinutes % MINUTES_IN_DAY) / 60);
+  const days = Math.floor(totalMinutes / minutesInDay);
+  const hours = Math.floor((totalMinutes % minutesInDay) / 60);
   const minutes = days > 0 ? 0 : totalMinutes % 60;
   const parts = [
     days > 0 && pluralize(days, 'day', 'days'),

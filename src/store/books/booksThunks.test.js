@@ -87,10 +87,15 @@ test('replaces the current book without premium', async () => {
   expect(getTitles(app.select(selectBooks))).toEqual(['Emma']);
 });
 
-test('keeps every book visible, and the latest scannable, after premium lapses', async () => {
+test('keeps every book visible after premium lapses', async () => {
   const app = await createLapsedApp();
 
   expect(getTitles(app.select(selectBooks))).toEqual(['Latest', 'Earlier']);
+});
+
+test('keeps the latest book scannable after premium lapses', async () => {
+  const app = await createLapsedApp();
+
   expect(getTitles(app.select(selectScannableBooks))).toEqual(['Latest']);
 });
 

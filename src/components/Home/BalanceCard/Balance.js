@@ -1,7 +1,7 @@
 import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import Entrance from 'common/Entrance/Entrance';
-import {TextBalance} from 'common/Text/Text';
+import {MAX_BALANCE_FONT_SCALE, TextBalance} from 'common/Text/Text';
 import strings from 'localization/strings';
 import {selectBalanceSeconds} from 'store/ledger/ledgerSelectors';
 import {spacing} from 'theme/metrics';
@@ -13,11 +13,12 @@ import useCountUp from './useCountUp';
 const CHARACTER_WIDTH_RATIO = 0.6;
 // The screen's margin and the card's padding, on both sides.
 const HORIZONTAL_INSET = 4 * spacing.xl;
-const MAX_FONT_SCALE = 1.15;
 
 const getFittingFontSize = (text, {width, fontScale}) => {
   const relativeTextWidth =
-    text.length * CHARACTER_WIDTH_RATIO * Math.min(fontScale, MAX_FONT_SCALE);
+    text.length *
+    CHARACTER_WIDTH_RATIO *
+    Math.min(fontScale, MAX_BALANCE_FONT_SCALE);
   return Math.min(
     typography.balance.fontSize,
     (width - HORIZONTAL_INSET) / relativeTextWidth,
@@ -49,7 +50,6 @@ const Balance = ({lockState, earnedSeconds}) => {
           role="heading"
           aria-label={strings.home.formatBalanceLabel(balanceSeconds)}
           color="onHero"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           numberOfLines={1}
           style={{fontSize}}>
           {strings.time.formatCountdown(displayedSeconds)}
