@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import Screen from 'common/Screen/Screen';
 import ScreenIntro from 'common/ScreenIntro/ScreenIntro';
 import showToast from 'common/Toast/showToast';
+import useIsShortWindow from 'hooks/useIsShortWindow';
 import strings from 'localization/strings';
 import {selectIsPremium} from 'store/billing/billingSelectors';
 import BenefitList from './BenefitList';
@@ -30,6 +31,8 @@ const Paywall = ({navigation, route}) => {
   const isPremium = useSelector(selectIsPremium);
   const planSelection = usePlans();
   const checkout = useCheckout();
+  // In a short window the plans come first, so that both show without scrolling.
+  const isShortWindow = useIsShortWindow();
   const isFooterFixed =
     useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
 
@@ -65,8 +68,9 @@ const Paywall = ({navigation, route}) => {
               title={strings.paywall.headlines[reason]}
               message={strings.paywall.freeNote}
             />
-            <BenefitList />
+            {isShortWindow ? null : <BenefitList />}
             <PlanPicker {...planSelection} disabled={checkout.isBusy} />
+            {isShortWindow ? <BenefitList /> : null}
             <RenewalTerms />
           </>
         )}
