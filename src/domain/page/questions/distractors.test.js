@@ -33,11 +33,19 @@ test('offers no mass noun after "a"', () => {
   ).toEqual(['kettle']);
 });
 
-test('offers no near-synonym of the answer', () => {
-  expect(
-    getDistractors('She left the marsh. He saw the swamp and the chapel.'),
-  ).toEqual(['chapel']);
-});
+test.each([
+  ['marsh', 'swamp'],
+  ['sheet', 'letter'],
+])(
+  'does not offer, for the answer %s, its near-synonym %s',
+  (answer, synonym) => {
+    expect(
+      getDistractors(
+        `She left the ${answer}. He saw the ${synonym} and the chapel.`,
+      ),
+    ).toEqual(['chapel']);
+  },
+);
 
 test('offers no place for the name of a person', () => {
   expect(

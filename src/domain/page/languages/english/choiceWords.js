@@ -14,7 +14,7 @@ export const SYNONYM_GROUPS = `
   ship boat vessel schooner barge ferry, carriage coach wagon cart,
   chair seat stool bench armchair, couch sofa, table desk, carpet rug,
   lamp lantern light candle torch, flame fire blaze, rope cord string thread,
-  letter note message envelope, paper sheet page document, book volume,
+  letter note message envelope paper sheet page document, book volume,
   picture painting portrait photograph photo image, story stories tale,
   coat jacket overcoat cloak, dress gown frock, clothes clothing garment,
   boot shoe slipper, suitcase trunk luggage baggage, parcel package bundle,
