@@ -53,6 +53,12 @@ describe('English', () => {
     expect(getBlankForms(english, text)).toEqual({});
   });
 
+  test('does not take a plural demonym for a person', () => {
+    expect(getBlankForms(english, 'They were all Frenchmen.')).toEqual({
+      Frenchmen: 'pluralName',
+    });
+  });
+
   test('derives the form of a blank from its determiner', () => {
     expect(
       getBlankForms(

@@ -9,6 +9,8 @@ import {getNounCategory} from './nounCategories';
 
 const CALENDAR_NAME_PATTERN =
   /^(?:\w+day|january|february|march|april|august|\w+[mo]ber|christmas|easter)$/;
+// Plural even without a determiner, as in "Frenchmen" or "Italians".
+const DEMONYM_PATTERN = /(?:[cs]hmen|ians|icans|ites)$/;
 
 const hasTitle = ({previous}) =>
   TITLES.has((previous.text === '.' ? previous.previous : previous).normalized);
@@ -25,6 +27,9 @@ const isUsedAsPerson = (token, getTag) =>
 const getForm = (token, occurrences, getTag) => {
   if (hasTitle(token)) {
     return 'titledName';
+  }
+  if (DEMONYM_PATTERN.test(token.text)) {
+    return 'pluralName';
   }
   if (DETERMINERS.has(token.previous.normalized)) {
     return token.text.endsWith('s') ? 'pluralName' : 'determinedName';
