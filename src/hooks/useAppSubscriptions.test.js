@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {secondsInDay} from 'date-fns/constants';
 import renderApp from '../../__tests__/support/renderApp';
 
-const SIGNED_OUT_NOTICE = "Blocking continues while you're signed out.";
+const SIGNED_OUT_NOTICE = 'Blocking continues while signed out.';
 
 const queryIsPremium = phone =>
   phone.database.queryRows('SELECT is_premium FROM users')[0].is_premium === 1;
