@@ -43,6 +43,18 @@ test('incorrect', async ({app, page}) => {
   await app.captureState('question-incorrect');
 });
 
+test('already answered', async ({app, page}) => {
+  const {correctChoice} = await app.readOpenChoices();
+  await app.runOnPhone(phone =>
+    phone.database.queryRows("UPDATE page_scans SET status = 'failed'"),
+  );
+
+  await app.pressButton(correctChoice);
+
+  await expect(page.getByText('Your answer is already saved')).toBeVisible();
+  await app.captureState('question-already-answered');
+});
+
 test('word recall, then failed', async ({app, page}) => {
   await showSecondQuestion(
     {app, page},

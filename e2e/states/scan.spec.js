@@ -78,6 +78,34 @@ test('recognition failed', async ({app, page}) => {
   await app.captureState('scan-recognition-failed');
 });
 
+test('rejected for too much text', async ({app, page}) => {
+  await app.launchApp();
+  await app.runOnPhone(phone => {
+    phone.services.textRecognizer.recognizeText = async () => ({
+      text: 'word '.repeat(5000),
+      blocks: [],
+    });
+  });
+
+  await photographSample({app}, 'the-letter');
+
+  await expect(page.getByRole('dialog')).toContainText('too much text');
+  await app.captureState('scan-rejected-too-much-text');
+});
+
+test('daily limit on an unverified clock', async ({app, page}) => {
+  await app.launchApp({dailyPageCounts: [100]});
+  await app.runOnPhone(phone => {
+    phone.network.setState({isOnline: false});
+    phone.shiftWallClock(3600);
+  });
+
+  await app.pressButton('Scan Page');
+
+  await expect(page.getByText('Connect to confirm the time')).toBeVisible();
+  await app.captureState('scan-daily-limit-unverified-time');
+});
+
 test('cooldown', async ({app, page}) => {
   await app.launchApp();
   await scanSamplePage({app, page});
