@@ -1,16 +1,20 @@
+import {advanceClock} from 'domain/trustedClock';
 import {syncEnforcement} from 'store/enforcement/enforcementThunks';
 import {selectOverrideRemainingSeconds} from 'store/override/overrideSelectors';
 import {selectIsStrictModeActive} from 'store/strictMode/strictModeSelectors';
 import {anchorClock} from './clockOperations';
-import {selectIsTimeVerified, selectToday} from './clockSelectors';
+import {selectClock, selectIsTimeVerified, selectToday} from './clockSelectors';
 import {clockRead} from './clockSlice';
 
 /** Anchors an unverified clock to the server's time. Offline it stays unverified. */
 export const verifyClock =
   () =>
   async (dispatch, getState, {serverClock, systemClock}) => {
-    dispatch(clockRead(systemClock.readClock()));
-    if (selectIsTimeVerified(getState())) {
+    const {isVerified} = advanceClock(
+      selectClock(getState()),
+      systemClock.readClock(),
+    );
+    if (isVerified) {
       return;
     }
     const serverTimeMs = await serverClock.getServerTime().catch(() => null);

@@ -1,6 +1,6 @@
 import {secondsInDay, secondsInHour} from 'date-fns/constants';
 import {OVERRIDE_PHRASE, OVERRIDE_SECONDS} from 'domain/override';
-import {tickClock} from 'store/clock/clockThunks';
+import {tickClock, verifyClock} from 'store/clock/clockThunks';
 import {selectLockState} from 'store/enforcement/enforcementSelectors';
 import {selectBalanceSeconds} from 'store/ledger/ledgerSelectors';
 import createTestApp from '../../../__tests__/support/createTestApp';
@@ -160,4 +160,15 @@ test('gives no second reset when midnight reaches a time zone further west', asy
   await app.resumeApp();
 
   expect(app.select(selectRemainingOverrideCount)).toBe(2);
+});
+
+test('shows the apps as locked when a clock check precedes the last tick', async () => {
+  const app = await createTestApp();
+  await requestOverride(app);
+  app.phone.advanceTime(OVERRIDE_SECONDS);
+  await app.dispatch(verifyClock());
+
+  await app.dispatch(tickClock());
+
+  expect(app.select(selectLockState)).toBe('locked');
 });
