@@ -18,7 +18,6 @@ const ConfirmationSheet = ({
   cancelLabel = strings.common.cancel,
   isDestructive = false,
   isLoading = false,
-  isConfirmDisabled = false,
   onConfirm,
   onCancel,
   children,
@@ -53,7 +52,6 @@ const ConfirmationSheet = ({
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'secondary'}
         isLoading={isLoading}
-        disabled={isConfirmDisabled}
         onPress={() => onConfirm()}
       />
       <Button label={cancelLabel} disabled={isLoading} onPress={handleCancel} />
